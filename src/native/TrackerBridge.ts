@@ -1,0 +1,70 @@
+/** Dates come from `t` and the offset; durations from `elapsed`, which no setting moves. */
+export interface Moment {
+  /** Milliseconds since the epoch. */
+  t: number;
+  utcOffsetMinutes: number;
+  /** Milliseconds since boot. */
+  elapsed: number;
+}
+
+export interface AppEvent extends Moment {
+  type: 'swipe' | 'foreground_start' | 'foreground_end';
+  packageName: string;
+}
+
+interface PhoneEvent extends Moment {
+  /** A `tick` is the wake-up that was asked for, or a change of the clock or the service. */
+  type: 'tick' | 'service_off';
+  packageName: null;
+}
+
+export type TrackerEvent = AppEvent | PhoneEvent;
+
+export interface LaunchableApp {
+  packageName: string;
+  label: string;
+}
+
+/** A standing order: cover these packages whenever one is in front, until `date` has passed. */
+export interface WallOrder {
+  packages: string[];
+  date: string;
+  title: string;
+  totals: string;
+  button: string;
+  /** The tracker's own notes, handed back unread by `getStoredWall`. */
+  memo: string;
+}
+
+export type WallResult = 'standing' | 'unavailable';
+
+/** All that the app knows of Android. */
+export interface TrackerBridge {
+  /** The switch in system settings, which stays on when the service has crashed. */
+  isAccessibilityEnabled(): boolean;
+  isServiceRunning(): boolean;
+  openAccessibilitySettings(): Promise<void>;
+  hasOverlayPermission(): boolean;
+  requestOverlay(): Promise<void>;
+  openAppInfo(): Promise<void>;
+
+  listLaunchableApps(): Promise<LaunchableApp[]>;
+  /** An image URI, or null if the app is not installed. */
+  getAppIcon(packageName: string): Promise<string | null>;
+
+  showWall(order: WallOrder): Promise<WallResult>;
+  hideWall(): Promise<void>;
+  getStoredWall(): WallOrder | null;
+  goHome(): Promise<void>;
+
+  /** Events of all other packages are dropped at the source. */
+  setMonitoredApps(packages: string[], markerPackages: string[]): Promise<void>;
+  readClock(): Moment;
+  /** Asks for one `tick`, in place of any asked for earlier. */
+  requestWake(atElapsed: number): Promise<void>;
+  /** Ends the attempts to start the runtime, and reports an app that is already in front. */
+  announceReady(): Promise<void>;
+  drainEvents(): TrackerEvent[];
+  /** Only a cue to drain: events wait in the queue whether or not anyone listens. */
+  addListener(name: 'eventsWaiting', listener: () => void): { remove(): void };
+}

@@ -1,0 +1,5 @@
+import { requireNativeModule } from 'expo';
+
+import type { TrackerBridge } from './TrackerBridge';
+
+export const bridge: TrackerBridge = requireNativeModule<TrackerBridge>('ScrollTracker');
