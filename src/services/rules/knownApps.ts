@@ -1,0 +1,75 @@
+export interface KnownApp {
+  packages: readonly string[];
+  /** Other names that people search for. */
+  aliases: readonly string[];
+  /** `marker`: swipes may arrive only as a page marker. `none`: the video feed reports nothing. */
+  swipeSignal: 'scroll' | 'marker' | 'none';
+}
+
+/** The short-video apps, which the picker pins first. */
+const KNOWN_APPS: readonly KnownApp[] = [
+  {
+    packages: [
+      'com.zhiliaoapp.musically',
+      'com.zhiliaoapp.musically.go',
+      'com.ss.android.ugc.trill',
+      'com.ss.android.ugc.aweme',
+      'com.ss.android.ugc.aweme.lite',
+    ],
+    aliases: ['TikTok', 'Douyin'],
+    swipeSignal: 'scroll',
+  },
+  {
+    packages: [
+      'com.instagram.android',
+      'com.instagram.lite',
+      'com.myinsta.android',
+      'com.instander.android',
+    ],
+    aliases: ['Instagram Reels'],
+    swipeSignal: 'scroll',
+  },
+  {
+    packages: [
+      'com.google.android.youtube',
+      'app.revanced.android.youtube',
+      'app.rvx.android.youtube',
+      'app.morphe.android.youtube',
+    ],
+    aliases: ['YouTube Shorts'],
+    swipeSignal: 'marker',
+  },
+  { packages: ['com.snapchat.android'], aliases: ['Snapchat Spotlight'], swipeSignal: 'none' },
+  {
+    packages: ['com.facebook.katana', 'com.facebook.lite'],
+    aliases: ['Facebook Reels'],
+    swipeSignal: 'scroll',
+  },
+  { packages: ['com.twitter.android'], aliases: ['Twitter'], swipeSignal: 'scroll' },
+  {
+    packages: ['com.smile.gifmaker', 'com.kuaishou.nebula', 'com.kwai.video', 'com.kwai.bulldog'],
+    aliases: ['Kuaishou', 'Kwai'],
+    swipeSignal: 'scroll',
+  },
+  {
+    packages: ['video.like', 'in.mohalla.video', 'in.mohalla.sharechat', 'com.eterno.shortvideos'],
+    aliases: [],
+    swipeSignal: 'scroll',
+  },
+];
+
+const BY_PACKAGE = new Map(
+  KNOWN_APPS.flatMap((app) => app.packages.map((packageName) => [packageName, app] as const)),
+);
+
+export const MARKER_PACKAGES: string[] = KNOWN_APPS.filter(
+  (app) => app.swipeSignal === 'marker',
+).flatMap((app) => app.packages);
+
+export function knownApp(packageName: string): KnownApp | undefined {
+  return BY_PACKAGE.get(packageName);
+}
+
+export function needsMinutesLimit(packageName: string): boolean {
+  return knownApp(packageName)?.swipeSignal === 'none';
+}

@@ -1,0 +1,110 @@
+import type { LaunchableApp } from '@/native/TrackerBridge';
+
+import { hasWall, totalUsage, wholeMinutes, type Day } from './day';
+import { DEFAULT_LIMITS, overridesShared, strictest, type Limits } from './limits';
+
+export interface MonitoredApp extends LaunchableApp {
+  enabled: boolean;
+  /** Unpicked behind a Wall, and so still monitored today. */
+  stopsTomorrow: boolean;
+  addedAt: number;
+}
+
+/** The user's choices, and the earlier ones that still bind until tomorrow. */
+export interface Plan {
+  /** Every app ever picked, so that history keeps its names. */
+  apps: readonly MonitoredApp[];
+  limits: Limits;
+  limitsSavedAt: number | null;
+  /** Limits replaced today. They apply beside the new ones, so only tightening is felt at once. */
+  heldLimits: readonly Limits[];
+  /** The date on which something was last made to wait. */
+  heldOn: string | null;
+}
+
+export const NEW_PLAN: Plan = {
+  apps: [],
+  limits: DEFAULT_LIMITS,
+  limitsSavedAt: null,
+  heldLimits: [],
+  heldOn: null,
+};
+
+export function isMonitored(app: MonitoredApp): boolean {
+  return app.enabled || app.stopsTomorrow;
+}
+
+export function monitoredPackages(plan: Plan): string[] {
+  return plan.apps.filter(isMonitored).map((app) => app.packageName);
+}
+
+export function labelOf(plan: Plan, packageName: string): string {
+  return plan.apps.find((app) => app.packageName === packageName)?.label ?? packageName;
+}
+
+export function limitsToday(plan: Plan): Limits {
+  return strictest(plan.limits, plan.heldLimits);
+}
+
+/** Once the day has begun, makes the present limits bind until it ends. */
+export function holdLimits(plan: Plan, today: Day): Plan {
+  const used = totalUsage(today);
+  const hasBegun =
+    used.swipes > 0 || wholeMinutes(used) > 0 || hasWall(today) || plan.heldLimits.length > 0;
+  if (!hasBegun) return plan;
+  return { ...plan, heldLimits: [...plan.heldLimits, plan.limits], heldOn: today.date };
+}
+
+export function withLimits(plan: Plan, limits: Limits, today: Day, now: number): Plan {
+  return { ...holdLimits(plan, today), limits, limitsSavedAt: now };
+}
+
+export function withApps(
+  plan: Plan,
+  picked: readonly LaunchableApp[],
+  today: Day,
+  now: number,
+): Plan {
+  const apps = new Map<string, MonitoredApp>();
+  for (const app of plan.apps) {
+    const stopsTomorrow = app.stopsTomorrow || (app.enabled && hasWall(today));
+    apps.set(app.packageName, { ...app, enabled: false, stopsTomorrow });
+  }
+  for (const { packageName, label } of picked) {
+    const addedAt = apps.get(packageName)?.addedAt ?? now;
+    apps.set(packageName, { packageName, label, enabled: true, stopsTomorrow: false, addedAt });
+  }
+  return { ...plan, apps: [...apps.values()], heldOn: hasWall(today) ? today.date : plan.heldOn };
+}
+
+/** The plan after a midnight that leads to `date`. Winding the clock back and forth frees nothing. */
+export function releasedOn(plan: Plan, date: string): Plan {
+  if (plan.heldOn === null || plan.heldOn === date) return plan;
+  const apps = plan.apps.map((app) => ({ ...app, stopsTomorrow: false }));
+  return { ...plan, apps, heldLimits: [], heldOn: null };
+}
+
+export type WaitingChange =
+  | { kind: 'swipes'; limit: number }
+  | { kind: 'minutes'; limit: number | null }
+  | { kind: 'own'; packageName: string; limit: number | null }
+  | { kind: 'unpicked'; packageName: string };
+
+export function waitingChanges(plan: Plan): WaitingChange[] {
+  const { limits, heldLimits } = plan;
+  const today = limitsToday(plan);
+  const changes: WaitingChange[] = [];
+  if (limits.swipes !== today.swipes) changes.push({ kind: 'swipes', limit: limits.swipes });
+  if (limits.minutes !== today.minutes) changes.push({ kind: 'minutes', limit: limits.minutes });
+  for (const { packageName, enabled, stopsTomorrow } of plan.apps) {
+    const limit = limits.own.get(packageName);
+    const overrideWaits =
+      overridesShared(limits, packageName) &&
+      heldLimits.some((held) => !overridesShared(held, packageName));
+    if (stopsTomorrow) changes.push({ kind: 'unpicked', packageName });
+    if (enabled && (overrideWaits || limit !== today.own.get(packageName))) {
+      changes.push({ kind: 'own', packageName, limit: limit ?? null });
+    }
+  }
+  return changes;
+}

@@ -1,0 +1,24 @@
+import type { Day } from './day';
+
+export interface Streak {
+  current: number;
+  best: number;
+  lastCountedDate: string | null;
+}
+
+export const NO_STREAK: Streak = { current: 0, best: 0, lastCountedDate: null };
+
+/** Derived afresh, so closing a day twice is harmless and a corrected clock corrects it too. */
+export function streakOf(days: Iterable<Day>, today: string): Streak {
+  const counted = [...days]
+    .filter((day) => day.closed && day.date < today)
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+  let current = 0;
+  let best = 0;
+  for (const day of counted) {
+    if (day.blocks.overLimit) current = 0;
+    else if (!day.trackingOff) current += 1;
+    best = Math.max(best, current);
+  }
+  return { current, best, lastCountedDate: counted.at(-1)?.date ?? null };
+}
