@@ -1,0 +1,55 @@
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
+import path from 'node:path';
+
+const ROOT = path.resolve(__dirname, '../..');
+const KOTLIN_HOME = path.join(ROOT, 'node_modules/kotlin-compiler');
+const LIBRARIES = ['kotlin-stdlib.jar', 'kotlin-test.jar'].map((jar) =>
+  path.join(KOTLIN_HOME, 'lib', jar),
+);
+
+export const CACHE_DIR = path.join(ROOT, '.cache/kotlin');
+export const SHELL_DIR = path.join(
+  ROOT,
+  'modules/tracker/android/src/main/java/app/scrolllimit/tracker',
+);
+export const CORE_DIR = path.join(SHELL_DIR, 'core');
+export const JVM_DIR = path.join(ROOT, 'modules/tracker/jvm');
+
+export function kotlinFiles(dir: string): string[] {
+  return readdirSync(dir)
+    .filter((name) => name.endsWith('.kt'))
+    .sort()
+    .map((name) => path.join(dir, name));
+}
+
+/** Runs the compiler and returns its diagnostics. */
+export function kotlinc(args: string[]): { ok: boolean; output: string } {
+  const compiler = path.join(KOTLIN_HOME, 'lib/kotlin-compiler.jar');
+  const jvmArgs = ['-XX:TieredStopAtLevel=1', '-jar', compiler, '-kotlin-home', KOTLIN_HOME];
+  const run = spawnSync('java', [...jvmArgs, ...args], { encoding: 'utf8' });
+  if (run.error) throw new Error(`The Kotlin core needs Java 17 or later: ${run.error.message}`);
+  return { ok: run.status === 0, output: run.stderr };
+}
+
+/** Compiles the core with one folder of JVM code, once per change, and returns the class path. */
+export function buildWithCore(folder: 'test' | 'replay'): string {
+  const sources = [CORE_DIR, path.join(JVM_DIR, 'phone'), path.join(JVM_DIR, folder)].flatMap(
+    kotlinFiles,
+  );
+  const hash = createHash('sha256');
+  for (const file of [...sources, path.join(KOTLIN_HOME, 'package.json')]) {
+    hash.update(readFileSync(file));
+  }
+  const jar = path.join(CACHE_DIR, `${folder}-${hash.digest('hex').slice(0, 16)}.jar`);
+  if (!existsSync(jar)) {
+    mkdirSync(CACHE_DIR, { recursive: true });
+    const draft = `${jar}.${process.pid}.jar`;
+    const libraries = LIBRARIES.join(path.delimiter);
+    const { ok, output } = kotlinc([...sources, '-Werror', '-cp', libraries, '-d', draft]);
+    if (!ok) throw new Error(output);
+    renameSync(draft, jar);
+  }
+  return [jar, ...LIBRARIES].join(path.delimiter);
+}

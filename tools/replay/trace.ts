@@ -1,0 +1,153 @@
+import { readFileSync } from 'node:fs';
+
+import { z } from 'zod';
+
+import { DAY_MS } from '@/native/localTime';
+
+const LONGEST_TRACE_DAYS = 3660;
+const [FIRST_YEAR, LAST_YEAR] = [1970, 2199];
+
+export class TraceError extends Error {
+  constructor(
+    readonly line: number,
+    cause: string,
+  ) {
+    super(cause);
+  }
+}
+
+const packageName = z
+  .string()
+  .trim()
+  .regex(/^[\w.-]+$/, 'expected a package name');
+
+const clock = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true, error: 'expected a time like 2027-01-04T12:00:00+00:00' }))
+  .refine((text) => parseInt(text, 10) >= FIRST_YEAR && parseInt(text, 10) <= LAST_YEAR, {
+    error: `expected a year from ${FIRST_YEAR} to ${LAST_YEAR}`,
+  })
+  .transform((text) => {
+    const t = Date.parse(text);
+    const asUtc = Date.parse(text.replace(/[+-]\d\d:\d\d$/, 'Z'));
+    return { t, utcOffsetMinutes: (asUtc - t) / 60_000 };
+  });
+
+/** Null means the same as leaving the field out. */
+function withDefault<Value>(schema: z.ZodType<Value>, fallback: Value): z.ZodType<Value> {
+  return schema.nullish().transform((value) => value ?? fallback);
+}
+
+const limitFields = {
+  swipeLimit: z.number().optional(),
+  minutesLimit: z.number().nullish(),
+  perApp: z.record(packageName, z.number()).nullish(),
+};
+
+const outcome = z.strictObject({
+  swipes: z.number(),
+  seconds: z.number(),
+  wall: z.array(z.tuple([z.number(), z.number().nullable()])),
+  streak: z.number(),
+  best: z.number(),
+});
+
+const header = z.strictObject({
+  monitored: z.array(packageName, 'expected the header, with its list of picked packages'),
+  ...limitFields,
+  start: clock.prefault('2027-01-04T12:00:00+00:00'),
+  about: z.string().optional(),
+  origin: z.string().optional(),
+  expect: outcome.partial().optional(),
+});
+
+const ms = z
+  .number()
+  .min(0)
+  .max(LONGEST_TRACE_DAYS * DAY_MS, `a trace can span at most ${LONGEST_TRACE_DAYS} days`)
+  .transform(Math.round);
+
+const step = z.discriminatedUnion('type', [
+  z.strictObject({
+    ms,
+    type: z.enum(['scrolled', 'window', 'content']),
+    package: withDefault(z.string().trim(), ''),
+    class: withDefault(z.string().trim(), ''),
+    dx: withDefault(z.int32(), -1),
+    dy: withDefault(z.int32(), -1),
+    from: withDefault(z.int32(), -1),
+    to: withDefault(z.int32(), -1),
+    change: withDefault(z.int32(), 0),
+    scrollable: withDefault(z.boolean(), false),
+  }),
+  z.strictObject({ ms, type: z.literal('limits'), ...limitFields }),
+  z.strictObject({ ms, type: z.literal('monitor'), packages: z.array(packageName) }),
+  z.strictObject({ ms, type: z.literal('clock'), to: clock }),
+  z.strictObject({
+    ms,
+    type: z.enum([
+      'screen_off',
+      'screen_on',
+      'delete_history',
+      'restart',
+      'power_off',
+      'power_on',
+      'service_off',
+      'service_on',
+      'end',
+    ]),
+  }),
+]);
+
+export type Outcome = z.output<typeof outcome>;
+export type Header = z.output<typeof header> & { line: number };
+export type Step = z.output<typeof step> & { line: number };
+
+export interface Trace {
+  header: Header;
+  steps: Step[];
+}
+
+export function readTrace(file: string): Trace {
+  const [first, ...rest] = new TextDecoder()
+    .decode(readFileSync(file))
+    .split(/\r\n?|\n/)
+    .map((text, index) => ({ text: text.trim(), line: index + 1 }))
+    .filter(({ text }) => text !== '');
+  if (!first) throw new TraceError(1, 'the file is empty');
+
+  const trace = {
+    header: parseLine(header, first),
+    steps: rest.map((each) => parseLine(step, each)),
+  };
+  trace.steps.forEach((next, index) => {
+    const previous = trace.steps[index - 1]?.ms ?? 0;
+    if (next.ms < previous)
+      throw new TraceError(next.line, `ms: ${next.ms} comes after ${previous}`);
+  });
+  return trace;
+}
+
+function parseLine<Value>(
+  schema: z.ZodType<Value>,
+  { text, line }: { text: string; line: number },
+): Value & { line: number } {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch (error) {
+    throw new TraceError(line, `expected one JSON object in UTF-8: ${(error as Error).message}`);
+  }
+  const { success, data, error } = schema.safeParse(withPlainType(json));
+  if (success) return { ...data, line };
+  const causes = error.issues.map(({ path, message }) => [...path, message].join(': '));
+  throw new TraceError(line, causes.join('; '));
+}
+
+function withPlainType(json: unknown): unknown {
+  const typed = z.looseObject({ type: z.string().trim().toLowerCase() }).safeParse(json);
+  return typed.success ? typed.data : json;
+}
