@@ -29,6 +29,10 @@ export const healthColors = {
   red: colors.red,
 } as const;
 
+export function brainPaints(body: string): Record<'body' | 'ink' | 'light', string> {
+  return { body, ink: colors.page, light: '#FFFFFF' };
+}
+
 export const chartColors = [
   colors.emerald,
   colors.violet,

@@ -74,7 +74,7 @@ export class Tracker {
   async start(): Promise<void> {
     await this.open();
     this.bridge.addListener('eventsWaiting', () => (this.books ? this.turn() : void this.open()));
-    await Promise.all([this.bridge.announceReady(), this.books && this.run()]);
+    await this.bridge.announceReady();
   }
 
   /** Looks again at all that the phone changes without telling, and retries what has failed. */
