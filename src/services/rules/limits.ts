@@ -49,3 +49,8 @@ export function strictest(first: Limits, others: readonly Limits[]): Limits {
     };
   }, first);
 }
+
+export function areSameLimits(a: Limits, b: Limits): boolean {
+  const sameOwn = a.own.size === b.own.size && [...a.own].every(([app, n]) => b.own.get(app) === n);
+  return sameOwn && a.swipes === b.swipes && a.minutes === b.minutes;
+}

@@ -38,8 +38,11 @@ export function monitoredPackages(plan: Plan): string[] {
   return plan.apps.filter(isMonitored).map((app) => app.packageName);
 }
 
+/** With the package beside it where two apps share a name. */
 export function labelOf(plan: Plan, packageName: string): string {
-  return plan.apps.find((app) => app.packageName === packageName)?.label ?? packageName;
+  const label = plan.apps.find((app) => app.packageName === packageName)?.label ?? packageName;
+  const isShared = plan.apps.some((app) => app.label === label && app.packageName !== packageName);
+  return isShared ? `${label} (${packageName})` : label;
 }
 
 export function limitsToday(plan: Plan): Limits {

@@ -1,11 +1,10 @@
 import { dateOf } from '@/native/localTime';
 import type { LaunchableApp, Moment, TrackerBridge } from '@/native/TrackerBridge';
 
-import type { Day } from '../rules/day';
 import { assertInRange, type Limits } from '../rules/limits';
-import { holdLimits, monitoredPackages, withApps, withLimits, type Plan } from '../rules/plan';
+import { holdLimits, monitoredPackages, withApps, withLimits } from '../rules/plan';
+import type { Snapshot } from '../rules/snapshot';
 import type { ServiceState, Status } from '../rules/status';
-import type { Streak } from '../rules/streak';
 import { weekOf, type Week } from '../rules/week';
 import type { DatabaseFile } from '../storage/Database';
 import type { StorageProblem } from '../storage/problems';
@@ -15,15 +14,6 @@ import { Dispatcher } from './Dispatcher';
 import { Ledger } from './Ledger';
 import { Timeline } from './Timeline';
 import { blocksOfOrder, wallOrderFor } from './wallOrder';
-
-export interface Snapshot {
-  today: Day;
-  plan: Plan;
-  status: Status;
-  streak: Streak;
-  service: ServiceState;
-  wallUnavailable: boolean;
-}
 
 export interface TrackerState {
   /** Null until the database has been read. */

@@ -1,0 +1,52 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { DeleteHistoryGroup } from '@/components/settings/DeleteHistoryGroup';
+import { MenuGroup } from '@/components/settings/MenuGroup';
+import { PermissionsGroup } from '@/components/settings/PermissionsGroup';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Page, PageScroll } from '@/components/ui/Page';
+import { colors } from '@/design/tokens';
+import { formatNumber, t } from '@/i18n';
+import { limitsToday, monitoredPackages } from '@/services/rules/plan';
+import { useSnapshot } from '@/stores/tracking';
+
+export default function Settings(): ReactElement {
+  const snapshot = useSnapshot();
+  return (
+    <Page>
+      <PageScroll>
+        <AppText role="heading" variant="title" centered>
+          {t('tabs.settings')}
+        </AppText>
+        <MenuGroup
+          title={t('settings.tracking')}
+          items={[
+            {
+              icon: 'apps-outline',
+              label: t('settings.apps'),
+              value: formatNumber(monitoredPackages(snapshot.plan).length),
+              onPress: () => router.navigate('/picker'),
+            },
+            {
+              icon: 'speedometer-outline',
+              label: t('settings.limits'),
+              value: t('units.swipes', { count: limitsToday(snapshot.plan).swipes }),
+              onPress: () => router.navigate('/limits'),
+            },
+          ]}
+        />
+        <PermissionsGroup snapshot={snapshot} />
+        <DeleteHistoryGroup />
+        <Card title={t('settings.privacyTitle')}>
+          <AppText color={colors.textSoft}>{t('settings.privacy')}</AppText>
+          <AppText variant="small" color={colors.textSoft}>
+            {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+          </AppText>
+        </Card>
+      </PageScroll>
+    </Page>
+  );
+}

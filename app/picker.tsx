@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { AppList } from '@/components/picker/AppList';
+import { PickerActions } from '@/components/picker/PickerActions';
+import { LeaveGuard } from '@/components/setup/LeaveGuard';
+import { StepFrame } from '@/components/setup/StepFrame';
+import { t } from '@/i18n';
+import { createPickerDraft } from '@/stores/pickerDraft';
+
+export default function AppPicker(): ReactElement {
+  const [draft] = useState(createPickerDraft);
+  useEffect(() => void draft.getState().load(), [draft]);
+  return (
+    <StepFrame
+      step="picker"
+      title={t('picker.title')}
+      actions={<PickerActions draft={draft} onSaved={() => router.navigate('/limits')} />}
+    >
+      <AppList draft={draft} />
+      <LeaveGuard hasChanges={draft.getState().hasChanges} />
+    </StepFrame>
+  );
+}

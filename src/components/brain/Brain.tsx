@@ -1,0 +1,52 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { BRAIN_CRACKS, BRAIN_SHAPES } from '@/design/brain';
+import { colors, healthColors, radius } from '@/design/tokens';
+import { t } from '@/i18n';
+import { bandOf, crackCount } from '@/services/rules/health';
+
+import { BrainDrawing } from './BrainDrawing';
+
+const SIZE = 216;
+const FADE = { duration: 600 };
+
+/** Reanimated skips to the end of the fade when the system asks for reduced motion. */
+function Layer(props: PropsWithChildren<{ shown: boolean; testID: string }>): ReactElement {
+  const { shown, ...rest } = props;
+  const fade = useAnimatedStyle(() => ({ opacity: withTiming(shown ? 1 : 0, FADE) }));
+  return <Animated.View {...rest} style={[StyleSheet.absoluteFill, styles.layer, fade]} />;
+}
+
+/** A muted brain is grey, so that it never looks well while nothing is watching. */
+export function Brain({ health, muted }: { health: number; muted?: boolean }): ReactElement {
+  const [band, cracks] = [bandOf(health), crackCount(health)];
+  const spoken = t('dashboard.brain', {
+    health,
+    band: t(`dashboard.bands.${muted ? 'grey' : band}`),
+    cracks: t('dashboard.cracks', { count: cracks }),
+  });
+  return (
+    <View accessible role="img" aria-label={spoken} style={styles.brain}>
+      {Object.entries({ ...healthColors, grey: colors.control }).map(([name, color]) => (
+        <Layer key={name} testID={`brain-${name}`} shown={name === (muted ? 'grey' : band)}>
+          <LinearGradient colors={[`${color}40`, `${color}0A`]} style={styles.glow} />
+          <BrainDrawing shapes={BRAIN_SHAPES} color={color} />
+        </Layer>
+      ))}
+      {BRAIN_CRACKS.map((shapes, index) => (
+        <Layer key={index} testID={`brain-crack-${index + 1}`} shown={index < cracks}>
+          <BrainDrawing shapes={shapes} color={colors.page} />
+        </Layer>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  brain: { width: SIZE, height: SIZE, alignSelf: 'center' },
+  layer: { paddingHorizontal: 16, paddingTop: 12 },
+  glow: { ...StyleSheet.absoluteFill, borderRadius: radius.pill, zIndex: -1 },
+});

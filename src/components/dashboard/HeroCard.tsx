@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, healthColors, radius, space } from '@/design/tokens';
+import { t } from '@/i18n';
+import { totalUsage, wholeMinutes } from '@/services/rules/day';
+import { bandOf, healthOf } from '@/services/rules/health';
+import { limitsToday, monitoredPackages } from '@/services/rules/plan';
+import { protectionGap, type Snapshot } from '@/services/rules/snapshot';
+
+import { Brain } from '../brain/Brain';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { layout } from '../ui/layout';
+import { Meter } from './Meter';
+
+export function HeroCard({ snapshot }: { snapshot: Snapshot }): ReactElement {
+  const { today, plan } = snapshot;
+  const health = healthOf(today, plan);
+  const band = bandOf(health);
+  const used = totalUsage(today, monitoredPackages(plan));
+  const limits = limitsToday(plan);
+  const isExposed = protectionGap(snapshot) !== null;
+  return (
+    <Card style={styles.hero}>
+      <Brain health={health} muted={isExposed} />
+      <View accessible style={[layout.row, styles.reading]}>
+        <AppText testID="health" variant="giant">
+          {health}
+        </AppText>
+        <View>
+          <AppText color={colors.textSoft}>{t('dashboard.health')}</AppText>
+          <AppText variant="heading" color={isExposed ? colors.orange : healthColors[band]}>
+            {t(`dashboard.${isExposed ? 'unprotected' : band}`)}
+          </AppText>
+        </View>
+      </View>
+      <Meter
+        icon="swap-vertical"
+        name={t('dashboard.swipes')}
+        used={used.swipes}
+        limit={limits.swipes}
+      />
+      <Meter
+        icon="time-outline"
+        name={t('dashboard.minutes')}
+        used={wholeMinutes(used)}
+        limit={limits.minutes}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { borderRadius: radius.hero, padding: space.side, gap: space.lg },
+  reading: { justifyContent: 'center', flexWrap: 'wrap', rowGap: 0 },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { colors } from '@/design/tokens';
+import { t } from '@/i18n';
+import { hasWall, usageOf } from '@/services/rules/day';
+import { labelOf, limitsToday, monitoredPackages, waitingChanges } from '@/services/rules/plan';
+import type { Snapshot } from '@/services/rules/snapshot';
+
+import { describeWaiting } from '../limits/describeWaiting';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Pair } from '../ui/Pair';
+import { Meter } from './Meter';
+
+interface Props {
+  snapshot: Snapshot;
+}
+
+export function BlockedCard({ snapshot }: Props): ReactElement | null {
+  const { today, plan, service, wallUnavailable } = snapshot;
+  if (!hasWall(today)) return null;
+  const holds = service === 'running' && !wallUnavailable;
+  const lock = <Icon name={holds ? 'lock-closed' : 'lock-open'} color={colors.redText} />;
+  return (
+    <Card title={t(holds ? 'dashboard.blocked' : 'dashboard.notCovered')}>
+      {[...today.blocks.apps.keys()].map((app) => (
+        <Pair key={app} lead={lock} name={labelOf(plan, app)} />
+      ))}
+    </Card>
+  );
+}
+
+export function OwnLimitsCard({ snapshot: { today, plan } }: Props): ReactElement | null {
+  const { own } = limitsToday(plan);
+  const apps = monitoredPackages(plan).filter((app) => own.has(app));
+  if (apps.length === 0) return null;
+  return (
+    <Card title={t('dashboard.own')}>
+      {apps.map((app) => (
+        <Meter
+          key={app}
+          name={labelOf(plan, app)}
+          used={usageOf(today, app).swipes}
+          limit={own.get(app) ?? null}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function WaitingCard({ snapshot: { plan } }: Props): ReactElement | null {
+  const changes = waitingChanges(plan);
+  if (changes.length === 0) return null;
+  return (
+    <Card title={t('waiting.title')}>
+      {changes.map((change) => {
+        const name =
+          'packageName' in change ? labelOf(plan, change.packageName) : t(`waiting.${change.kind}`);
+        return <Pair key={change.kind + name} name={name} value={describeWaiting(change)} />;
+      })}
+    </Card>
+  );
+}

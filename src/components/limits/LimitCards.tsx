@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+
+import { colors } from '@/design/tokens';
+import { t } from '@/i18n';
+import { needsMinutesLimit } from '@/services/rules/knownApps';
+import { MINUTES_RANGE, SWIPE_RANGE } from '@/services/rules/limits';
+import { labelOf, type WaitingChange } from '@/services/rules/plan';
+import { useSnapshotValue } from '@/stores/tracking';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { SectionLabel } from '../ui/SectionLabel';
+import { describeWaiting } from './describeWaiting';
+import { LimitField } from './LimitField';
+import type { LimitsForm } from './useLimitsForm';
+
+export function LimitCards({ form }: { form: LimitsForm }): ReactElement {
+  const { fields, errors, edit } = form;
+  const plan = useSnapshotValue((snapshot) => snapshot.plan);
+  const picked = plan.apps.filter((app) => app.enabled).map((app) => app.packageName);
+  const suggestsMinutes = fields.minutes.trim() === '' && picked.some(needsMinutesLimit);
+  const waitingNote = (isForField: (change: WaitingChange) => boolean): string | undefined =>
+    form.waiting.filter(isForField).map(describeWaiting)[0];
+
+  return (
+    <>
+      <SectionLabel>{t('limits.shared')}</SectionLabel>
+      <Card>
+        <LimitField
+          label={t('limits.swipes')}
+          range={SWIPE_RANGE}
+          value={fields.swipes}
+          onChange={(swipes) => edit({ swipes })}
+          error={errors?.swipes}
+          note={waitingNote(({ kind }) => kind === 'swipes')}
+        />
+        <LimitField
+          label={t('limits.minutes')}
+          range={MINUTES_RANGE}
+          placeholder={t('limits.noLimit')}
+          value={fields.minutes}
+          onChange={(minutes) => edit({ minutes })}
+          error={errors?.minutes}
+          note={waitingNote(({ kind }) => kind === 'minutes')}
+        />
+        {suggestsMinutes && <AppText color={colors.orange}>{t('limits.suggestMinutes')}</AppText>}
+      </Card>
+      {picked.length > 0 && (
+        <>
+          <SectionLabel>{t('limits.own')}</SectionLabel>
+          <Card>
+            <AppText variant="small" color={colors.textSoft}>
+              {t('limits.ownHint')}
+            </AppText>
+            {picked.map((app) => (
+              <LimitField
+                key={app}
+                label={labelOf(plan, app)}
+                range={SWIPE_RANGE}
+                placeholder={t('limits.usesShared')}
+                value={fields.own.get(app) ?? ''}
+                onChange={(text) => edit({ own: new Map(fields.own).set(app, text) })}
+                error={errors?.own.get(app)}
+                note={waitingNote((change) => change.kind === 'own' && change.packageName === app)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

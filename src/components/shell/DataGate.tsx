@@ -1,0 +1,46 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { colors } from '@/design/tokens';
+import { t } from '@/i18n';
+import { tracker, useTracking } from '@/stores/tracking';
+
+import { layout } from '../ui/layout';
+import { Page, PageScroll } from '../ui/Page';
+import { Placard } from '../ui/Placard';
+import { StorageRemedy } from './StorageRemedy';
+import { useOnReturn } from './useOnReturn';
+
+const refresh = (): void => void tracker.refresh();
+
+/** Shows the screens once the database has been read, and keeps them true to the phone. */
+export function DataGate({ children }: PropsWithChildren): ReactNode {
+  const isRead = useTracking((state) => state.snapshot !== null);
+  const problem = useTracking((state) => state.storageProblem);
+  // The runtime may have been running for days before a screen opens.
+  useEffect(refresh, []);
+  useOnReturn(refresh);
+
+  if (isRead) return children;
+  return (
+    <Page>
+      {problem ? (
+        <PageScroll>
+          <Placard
+            icon="alert-circle-outline"
+            title={t('storage.readTitle')}
+            body={t('storage.readBody', { cause: t(`storage.${problem}`) })}
+          >
+            <StorageRemedy problem={problem} />
+          </Placard>
+        </PageScroll>
+      ) : (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.emerald}
+          style={layout.fill}
+        />
+      )}
+    </Page>
+  );
+}

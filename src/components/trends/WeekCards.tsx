@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/design/tokens';
+import { formatNumber, t } from '@/i18n';
+import { labelOf, limitsToday, type Plan } from '@/services/rules/plan';
+import type { Week } from '@/services/rules/week';
+
+import { AppDonut } from '../charts/AppDonut';
+import { DailyBars } from '../charts/DailyBars';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Pair } from '../ui/Pair';
+import { Placard } from '../ui/Placard';
+
+export function WeekCards({ week, plan }: { week: Week; plan: Plan }): ReactElement {
+  if (week.swipes === 0) {
+    return (
+      <Card>
+        <Placard
+          icon="stats-chart-outline"
+          title={t('trends.empty')}
+          body={t('trends.emptyHint')}
+        />
+      </Card>
+    );
+  }
+  const limit = limitsToday(plan).swipes;
+  const slices = week.apps.map((app) => ({ ...app, name: labelOf(plan, app.packageName) }));
+  return (
+    <>
+      <Card accessible style={styles.total}>
+        <AppText variant="label" color={colors.textSoft} centered>
+          {t('trends.total')}
+        </AppText>
+        <AppText variant="figure" centered>
+          {formatNumber(week.swipes)}
+        </AppText>
+      </Card>
+      <Card title={t('trends.daily')}>
+        <DailyBars days={week.days} limit={limit} />
+        <Pair lead={<View style={styles.limitKey} />} name={t('trends.limit', { limit })} />
+      </Card>
+      <Card title={t('trends.byApp')}>
+        <AppDonut slices={slices} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { gap: 0 },
+  limitKey: { width: 16, height: 2, backgroundColor: colors.orange },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { colors, typeScale } from '@/design/tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: string;
+  centered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = colors.text,
+  centered,
+  style,
+  ...props
+}: Props): ReactElement {
+  // Otherwise a right-to-left app name would drift away from its icon.
+  const textAlign = centered ? 'center' : 'left';
+  return <Text {...props} style={[typeScale[variant], { color, textAlign }, style]} />;
+}

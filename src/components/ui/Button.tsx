@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, space, TOUCH_TARGET } from '@/design/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+const LOOKS = {
+  main: { fill: colors.emerald, text: colors.page, height: 56 },
+  danger: { fill: colors.redText, text: colors.page, height: 56 },
+  secondary: { fill: colors.outline, text: colors.text, height: TOUCH_TARGET },
+  quiet: { fill: 'transparent', text: colors.textSoft, height: TOUCH_TARGET },
+} as const;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  look = 'main',
+  ...props
+}: Props & { look?: keyof typeof LOOKS }): ReactElement {
+  const { fill, text, height } = LOOKS[look];
+  return (
+    <Tappable {...props} style={[styles.button, { backgroundColor: fill, minHeight: height }]}>
+      <AppText variant={height > TOUCH_TARGET ? 'heading' : 'strong'} color={text} centered>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+export function IconButton({ label, icon, ...props }: Props & { icon: IconName }): ReactElement {
+  return (
+    <Tappable aria-label={label} {...props} style={styles.iconButton}>
+      <Icon name={icon} size={22} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  iconButton: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

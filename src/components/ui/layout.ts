@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, space } from '@/design/tokens';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.outline,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,1 @@
+export { phone as bridge } from './browserPhone';

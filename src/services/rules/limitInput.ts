@@ -1,0 +1,69 @@
+import { isInRange, MINUTES_RANGE, SWIPE_RANGE, type Limits, type Range } from './limits';
+
+export type InputError = 'missing' | 'notWhole' | 'outOfRange';
+
+/** The form's fields, holding text or, after reading, what is wrong with it. */
+export interface LimitFields<Value> {
+  swipes: Value;
+  minutes: Value;
+  own: ReadonlyMap<string, Value>;
+}
+
+const DIGIT = /\p{Nd}/u;
+// No limit is a fraction, so "1.000" can only be a thousand, as it is in much of the world.
+const WHOLE_NUMBER = /^([+-]?(?:\d+|\d{1,3}(?:[,.'’٬، _]\d{3})+))(?:[.,٫]0{0,2})?$/;
+
+/** Unicode lays every script's digits out from zero to nine. */
+function digitValue(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero -= 1;
+  return String((code - zero) % 10);
+}
+
+/** Null for a blank field. */
+export function readLimit(typed: string, range: Range): number | null | InputError {
+  const text = typed
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, digitValue)
+    .replace(/[\s，．]/g, (sign) => (/\s/.test(sign) ? ' ' : sign.normalize('NFKC')))
+    .trim();
+  if (text === '') return null;
+  const whole = WHOLE_NUMBER.exec(text)?.[1];
+  if (whole === undefined) return 'notWhole';
+  const value = Number(whole.replace(/[^\d-]/g, ''));
+  return isInRange(value, range) ? value : 'outOfRange';
+}
+
+export function fieldsOf({ swipes, minutes, own }: Limits): LimitFields<string> {
+  return {
+    swipes: String(swipes),
+    minutes: String(minutes ?? ''),
+    own: new Map([...own].map(([packageName, limit]) => [packageName, String(limit)])),
+  };
+}
+
+/** The limits are null while any field has an error. */
+export function readLimits(fields: LimitFields<string>): {
+  limits: Limits | null;
+  errors: LimitFields<InputError | undefined>;
+} {
+  const swipes = readLimit(fields.swipes, SWIPE_RANGE) ?? 'missing';
+  const minutes = readLimit(fields.minutes, MINUTES_RANGE);
+  const own = new Map<string, number>();
+  const ownErrors = new Map<string, InputError>();
+  fields.own.forEach((typed, packageName) => {
+    const limit = readLimit(typed, SWIPE_RANGE);
+    if (typeof limit === 'string') ownErrors.set(packageName, limit);
+    else if (limit !== null) own.set(packageName, limit);
+  });
+  const isValid = typeof swipes !== 'string' && typeof minutes !== 'string' && ownErrors.size === 0;
+  return {
+    limits: isValid ? { swipes, minutes, own } : null,
+    errors: {
+      swipes: typeof swipes === 'string' ? swipes : undefined,
+      minutes: typeof minutes === 'string' ? minutes : undefined,
+      own: ownErrors,
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { chartColors, colors, space } from '@/design/tokens';
+import { keepPace, phone } from '@/native/browserPhone';
+
+import { copy } from './copy';
+
+const DRAG_PX = 30;
+/** One turn of a wheel is a burst of events. */
+const WHEEL_QUIET_MS = 200;
+
+const CLIP_STYLE = { flex: 1, display: 'flex', touchAction: 'none', userSelect: 'none' } as const;
+
+export function Feed({ packageName }: { packageName: string }): ReactElement {
+  const [clip, setClip] = useState(1);
+  const dragFrom = useRef(0);
+  const lastWheelAt = useRef(-Infinity);
+  const tint = chartColors[clip % chartColors.length];
+
+  const swipe = (): void => {
+    keepPace();
+    phone.swipe(packageName);
+    setClip(clip + 1);
+  };
+  return (
+    <>
+      <div
+        role="group"
+        aria-label={copy.feed}
+        style={CLIP_STYLE}
+        onPointerDown={({ clientY, currentTarget, pointerId }) => {
+          dragFrom.current = clientY;
+          currentTarget.setPointerCapture(pointerId);
+        }}
+        onPointerUp={({ clientY }) => Math.abs(clientY - dragFrom.current) >= DRAG_PX && swipe()}
+        onWheel={({ timeStamp, deltaX, deltaY }) => {
+          if (Math.abs(deltaY) <= Math.abs(deltaX)) return;
+          if (timeStamp - lastWheelAt.current >= WHEEL_QUIET_MS) swipe();
+          lastWheelAt.current = timeStamp;
+        }}
+      >
+        <LinearGradient colors={[`${tint}AA`, colors.card]} style={[layout.fill, layout.centered]}>
+          <Icon name="play-circle" size={64} />
+          <AppText variant="title">{copy.card(clip)}</AppText>
+        </LinearGradient>
+      </div>
+      <View style={styles.controls}>
+        <AppText variant="small" color={colors.textSoft} centered>
+          {copy.swipeHint}
+        </AppText>
+        <Button look="secondary" label={copy.swipe} onPress={swipe} />
+        <Button look="quiet" label={copy.home} onPress={phone.goHome} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: space.xs, paddingHorizontal: space.lg } });

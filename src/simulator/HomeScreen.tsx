@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIcon } from '@/components/picker/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Tappable } from '@/components/ui/Tappable';
+import { space } from '@/design/tokens';
+import { keepPace, phone } from '@/native/browserPhone';
+
+import { copy } from './copy';
+import { SAMPLE_APPS } from './sampleApps';
+
+function open(front: string): void {
+  keepPace();
+  phone.set({ front });
+}
+
+export function HomeScreen(): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {SAMPLE_APPS.map(({ packageName, label, icon }) => (
+        <Tappable
+          key={packageName}
+          aria-label={copy.open(label)}
+          onPress={() => open(packageName)}
+          style={styles.app}
+        >
+          <AppIcon label={label} uri={icon} />
+          <AppText variant="small">{label}</AppText>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.md },
+  app: { width: '33.3%', alignItems: 'center', gap: space.xs, paddingVertical: space.lg },
+});

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import { bridge } from '@/native/bridge';
+import type { Snapshot } from '@/services/rules/snapshot';
+import { expoDatabaseFile } from '@/services/storage/expoDatabaseFile';
+import { Tracker, type TrackerState } from '@/services/tracker/Tracker';
+
+export const useTracking = create<TrackerState>(() => ({ snapshot: null, storageProblem: null }));
+
+export const tracker = new Tracker(bridge, expoDatabaseFile, useTracking.setState);
+
+function snapshotOf({ snapshot }: TrackerState): Snapshot {
+  if (!snapshot) throw new Error('Screens are shown only once the database has been read');
+  return snapshot;
+}
+
+export function useSnapshot(): Snapshot {
+  return useTracking(snapshotOf);
+}
+
+/** Re-renders only when the chosen value changes. */
+export function useSnapshotValue<Value>(select: (snapshot: Snapshot) => Value): Value {
+  return useTracking((state) => select(snapshotOf(state)));
+}
+
+export function currentSnapshot(): Snapshot {
+  return snapshotOf(useTracking.getState());
+}
