@@ -22,7 +22,7 @@ export default (): ExpoConfig => ({
   },
   web: { favicon: './assets/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     './modules/tracker/plugin/withTracker.ts',
     [
       'expo-splash-screen',

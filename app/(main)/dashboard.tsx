@@ -15,7 +15,7 @@ export default function Dashboard(): ReactElement {
   return (
     <Page>
       <PageScroll>
-        <AppText role="heading" variant="display">
+        <AppText headingLevel={1} variant="display">
           {t('dashboard.title')}
         </AppText>
         <AttentionBanner />

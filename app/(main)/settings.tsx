@@ -18,7 +18,7 @@ export default function Settings(): ReactElement {
   return (
     <Page>
       <PageScroll>
-        <AppText role="heading" variant="title" centered>
+        <AppText headingLevel={1} variant="title" centered>
           {t('tabs.settings')}
         </AppText>
         <MenuGroup

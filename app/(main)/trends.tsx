@@ -15,7 +15,7 @@ export default function Trends(): ReactElement {
   return (
     <Page>
       <PageScroll>
-        <AppText role="heading" variant="title" centered>
+        <AppText headingLevel={1} variant="title" centered>
           {t('tabs.trends')}
         </AppText>
         <WeekStepper monday={monday} weeksBack={weeksBack} onChange={setWeeksBack} />

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { colors, radius, space } from '@/design/tokens';
 import { phone } from '@/native/browserPhone';
@@ -11,6 +12,8 @@ const SIDE_BY_SIDE_WIDTH = 800;
 const APP_SIZE = { width: 390, height: 844 };
 
 phone.set({ apps: SAMPLE_APPS });
+// On by default on Android alone. Without it, a hidden tab can still take the keyboard's focus.
+enableScreens();
 
 /** The real app beside the pretend phone, or above it in a narrow window. */
 export function Stage({ children }: PropsWithChildren): ReactElement {

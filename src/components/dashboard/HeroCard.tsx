@@ -8,11 +8,11 @@ import { bandOf, healthOf } from '@/services/rules/health';
 import { limitsToday, monitoredPackages } from '@/services/rules/plan';
 import { protectionGap, type Snapshot } from '@/services/rules/snapshot';
 
+import { Meter } from './Meter';
 import { Brain } from '../brain/Brain';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
-import { Meter } from './Meter';
 
 export function HeroCard({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const { today, plan } = snapshot;

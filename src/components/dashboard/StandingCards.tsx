@@ -6,11 +6,11 @@ import { hasWall, usageOf } from '@/services/rules/day';
 import { labelOf, limitsToday, monitoredPackages, waitingChanges } from '@/services/rules/plan';
 import type { Snapshot } from '@/services/rules/snapshot';
 
+import { Meter } from './Meter';
 import { describeWaiting } from '../limits/describeWaiting';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pair } from '../ui/Pair';
-import { Meter } from './Meter';
 
 interface Props {
   snapshot: Snapshot;

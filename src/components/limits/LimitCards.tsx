@@ -7,12 +7,12 @@ import { MINUTES_RANGE, SWIPE_RANGE } from '@/services/rules/limits';
 import { labelOf, type WaitingChange } from '@/services/rules/plan';
 import { useSnapshotValue } from '@/stores/tracking';
 
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { SectionLabel } from '../ui/SectionLabel';
 import { describeWaiting } from './describeWaiting';
 import { LimitField } from './LimitField';
 import type { LimitsForm } from './useLimitsForm';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { SectionLabel } from '../ui/SectionLabel';
 
 export function LimitCards({ form }: { form: LimitsForm }): ReactElement {
   const { fields, errors, edit } = form;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { colors } from '@/design/tokens';
 import { t } from '@/i18n';
 
+import type { LimitsForm } from './useLimitsForm';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import type { LimitsForm } from './useLimitsForm';
 
 interface Props {
   form: LimitsForm;

@@ -8,7 +8,7 @@ import { layout } from '../ui/layout';
 
 /** Shows the app's initial until its icon arrives. */
 export function AppIcon({ label, uri }: { label: string; uri?: string | null }): ReactElement {
-  if (uri) return <Image aria-hidden source={{ uri }} style={styles.icon} />;
+  if (uri) return <Image aria-hidden source={{ uri }} fadeDuration={0} style={styles.icon} />;
   return (
     <View aria-hidden style={[layout.centered, styles.icon, styles.blank]}>
       <AppText variant="heading" color={colors.textOnTint} allowFontScaling={false}>

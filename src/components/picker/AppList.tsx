@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem, type ViewToken } from 'react-native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItem, type ViewToken } from 'react-native';
 import { useStore } from 'zustand';
 
 import { colors, space } from '@/design/tokens';
@@ -7,11 +7,11 @@ import { t } from '@/i18n';
 import { searchApps, type ListedApp } from '@/services/rules/appList';
 import type { PickerStore } from '@/stores/pickerDraft';
 
-import { AppText } from '../ui/AppText';
-import { SectionLabel } from '../ui/SectionLabel';
 import { AppRow } from './AppRow';
 import { ListPlacard } from './ListPlacard';
 import { SearchBox } from './SearchBox';
+import { AppText } from '../ui/AppText';
+import { SectionLabel } from '../ui/SectionLabel';
 
 /** A heading, or an app. */
 type Item = string | ListedApp;
@@ -39,16 +39,13 @@ export function AppList({ draft }: { draft: PickerStore }): ReactElement {
   const apps = useStore(draft, (state) => state.apps);
   const [query, setQuery] = useState('');
   const items = useMemo(() => withHeadings(searchApps(apps, query)), [apps, query]);
-  const list = useRef<FlatList<Item>>(null);
 
-  const search = (next: string): void => {
-    setQuery(next);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  };
   const renderItem: ListRenderItem<Item> = useCallback(
     ({ item }) =>
       typeof item === 'string' ? (
-        <SectionLabel>{item}</SectionLabel>
+        <View style={styles.heading}>
+          <SectionLabel>{item}</SectionLabel>
+        </View>
       ) : (
         <AppRow app={item} draft={draft} />
       ),
@@ -66,9 +63,10 @@ export function AppList({ draft }: { draft: PickerStore }): ReactElement {
 
   return (
     <>
-      <SearchBox query={query} onChange={search} />
+      <SearchBox query={query} onChange={setQuery} />
       <FlatList
-        ref={list}
+        // A new search starts at the top, and measures afresh which rows are in view.
+        key={query}
         testID="app-list"
         tabIndex={0}
         data={items}
@@ -91,8 +89,8 @@ export function AppList({ draft }: { draft: PickerStore }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingTop: space.sm },
   content: {
-    gap: space.sm,
     paddingHorizontal: space.side,
     paddingTop: space.xs,
     paddingBottom: space.lg,

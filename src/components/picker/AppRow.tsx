@@ -11,10 +11,10 @@ import { monitoredPackages } from '@/services/rules/plan';
 import type { PickerStore } from '@/stores/pickerDraft';
 import { useSnapshotValue } from '@/stores/tracking';
 
+import { AppIcon } from './AppIcon';
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { Toggle } from '../ui/Toggle';
-import { AppIcon } from './AppIcon';
 
 interface Props {
   app: ListedApp;
@@ -75,7 +75,13 @@ export const AppRow = memo(function AppRow({ app, draft }: Props): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: 68, paddingHorizontal: space.md, paddingVertical: space.sm },
+  // A margin, since the list can't allow for a gap when it sizes the rows that it hasn't drawn.
+  row: {
+    minHeight: 68,
+    marginTop: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   chosen: { borderColor: colors.emerald, backgroundColor: colors.emeraldTint },
   pressed: { opacity: 0.8, transform: [{ scale: 0.97 }] },
 });

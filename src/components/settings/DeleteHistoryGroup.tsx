@@ -4,9 +4,9 @@ import { colors } from '@/design/tokens';
 import { t } from '@/i18n';
 import { tracker } from '@/stores/tracking';
 
+import { MenuGroup } from './MenuGroup';
 import { AppText } from '../ui/AppText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { MenuGroup } from './MenuGroup';
 
 type Stage = 'idle' | 'asking' | 'askingAgain' | 'deleted' | 'notDeleted';
 

@@ -22,7 +22,7 @@ export function DisclosureFacts(): ReactElement {
         <View key={fact} style={[layout.row, styles.fact]}>
           <IconTile name={icon} color={colors.emerald} />
           <View style={layout.fill}>
-            <AppText role="heading" variant="strong">
+            <AppText headingLevel={2} variant="strong">
               {t(`disclosure.${fact}Title`)}
             </AppText>
             <AppText color={colors.textSoft}>{t(`disclosure.${fact}`)}</AppText>

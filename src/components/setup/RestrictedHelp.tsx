@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { t } from '@/i18n';
 import { systemPages } from '@/stores/systemPages';
 
+import { NumberedSteps } from './NumberedSteps';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { NumberedSteps } from './NumberedSteps';
 
 /** Android greys out both switches for an app installed from a file. */
 export function RestrictedHelp({ title }: { title: string }): ReactElement {

@@ -5,13 +5,13 @@ import { BRAIN_SHAPES } from '@/design/brain';
 import { colors, radius, space } from '@/design/tokens';
 import { t } from '@/i18n';
 
+import { NumberedSteps } from './NumberedSteps';
 import { BrainDrawing } from '../brain/BrainDrawing';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Toggle } from '../ui/Toggle';
-import { NumberedSteps } from './NumberedSteps';
 
 /** What to tap in system settings, shown before the user leaves for them. */
 export function SettingsGuide({ step }: { step: 'disclosure' | 'overlay' }): ReactElement {

@@ -30,7 +30,7 @@ export function StepFrame({ step, title, actions, children }: Props): ReactEleme
         {canGoBack && (
           <IconButton icon="chevron-back" label={t('common.back')} onPress={router.back} />
         )}
-        <AppText role="heading" variant="title" style={layout.fill}>
+        <AppText headingLevel={1} variant="title" style={layout.fill}>
           {title}
         </AppText>
       </View>

@@ -4,8 +4,8 @@ import type { SetupStep } from '@/services/rules/setup';
 import type { Snapshot } from '@/services/rules/snapshot';
 import { currentSnapshot, tracker } from '@/stores/tracking';
 
-import { useOnReturn } from '../shell/useOnReturn';
 import { continueAfter } from './navigation';
+import { useOnReturn } from '../shell/useOnReturn';
 
 /** A trip to system settings, checked on return. It goes straight on if there is nothing to grant. */
 export function usePermissionTrip(

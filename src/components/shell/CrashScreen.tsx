@@ -12,7 +12,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Page>
       <PageScroll>
-        <Placard icon="alert-circle-outline" title={t('crash.title')} body={t('crash.body')}>
+        <Placard
+          headingLevel={1}
+          icon="alert-circle-outline"
+          title={t('crash.title')}
+          body={t('crash.body')}
+        >
           <Button label={t('common.retry')} onPress={retry} />
         </Placard>
       </PageScroll>

@@ -5,11 +5,11 @@ import { colors } from '@/design/tokens';
 import { t } from '@/i18n';
 import { tracker, useTracking } from '@/stores/tracking';
 
+import { StorageRemedy } from './StorageRemedy';
+import { useOnReturn } from './useOnReturn';
 import { layout } from '../ui/layout';
 import { Page, PageScroll } from '../ui/Page';
 import { Placard } from '../ui/Placard';
-import { StorageRemedy } from './StorageRemedy';
-import { useOnReturn } from './useOnReturn';
 
 const refresh = (): void => void tracker.refresh();
 
@@ -27,6 +27,7 @@ export function DataGate({ children }: PropsWithChildren): ReactNode {
       {problem ? (
         <PageScroll>
           <Placard
+            headingLevel={1}
             icon="alert-circle-outline"
             title={t('storage.readTitle')}
             body={t('storage.readBody', { cause: t(`storage.${problem}`) })}

@@ -7,16 +7,25 @@ interface Props extends TextProps {
   variant?: keyof typeof typeScale;
   color?: string;
   centered?: boolean;
+  headingLevel?: 1 | 2;
 }
 
 export function AppText({
   variant = 'body',
   color = colors.text,
   centered,
+  headingLevel,
   style,
   ...props
 }: Props): ReactElement {
   // Otherwise a right-to-left app name would drift away from its icon.
   const textAlign = centered ? 'center' : 'left';
-  return <Text {...props} style={[typeScale[variant], { color, textAlign }, style]} />;
+  return (
+    <Text
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      {...props}
+      style={[typeScale[variant], { color, textAlign }, style]}
+    />
+  );
 }

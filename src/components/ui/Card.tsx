@@ -15,7 +15,7 @@ export function Card({
   return (
     <View {...props} style={[layout.card, styles.card, style]}>
       {title !== undefined && (
-        <AppText role="heading" variant="heading">
+        <AppText headingLevel={2} variant="heading">
           {title}
         </AppText>
       )}

@@ -10,14 +10,15 @@ interface Props extends PropsWithChildren {
   icon: IconName;
   title: string;
   body: string;
+  headingLevel?: 1 | 2;
 }
 
 /** Stands in for content that is empty or failed, and says what to do next. */
-export function Placard({ icon, title, body, children }: Props): ReactElement {
+export function Placard({ icon, title, body, headingLevel = 2, children }: Props): ReactElement {
   return (
     <View aria-live="polite" style={styles.placard}>
       <Icon name={icon} color={colors.textSoft} size={40} />
-      <AppText role="heading" variant="heading" centered>
+      <AppText headingLevel={headingLevel} variant="heading" centered>
         {title}
       </AppText>
       <AppText color={colors.textSoft} centered style={styles.body}>

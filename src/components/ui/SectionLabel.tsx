@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 
 export function SectionLabel({ children }: { children: string }): ReactElement {
   return (
-    <AppText role="heading" variant="label" color={colors.textSoft} style={styles.label}>
+    <AppText headingLevel={2} variant="label" color={colors.textSoft} style={styles.label}>
       {children}
     </AppText>
   );

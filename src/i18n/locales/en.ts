@@ -29,15 +29,14 @@ export const en = {
 
   disclosure: {
     title: 'Let it count your swipes',
-    lead: 'This app uses Android’s accessibility service to count swipes in the apps you pick, and to cover them at your limit.',
+    lead: 'Android’s accessibility service lets this app count swipes in the apps you pick, and cover them at your limit.',
     readsTitle: 'What it reads',
     reads:
-      'Which app is in front. That something in it scrolled or changed, which way, and what kind of view it was.',
+      'Which app is in front; that something in it scrolled or changed, which way, and in what kind of view.',
     neverTitle: 'What it never reads',
-    never: 'Text, messages, videos, passwords, what you type, or anything else on your screen.',
+    never: 'Text, messages, passwords, what you type, or any other screen content.',
     keepsTitle: 'What it keeps',
-    keeps:
-      'When you swiped in, opened and left the apps you pick, for 35 days, and daily totals. All of it stays on this phone.',
+    keeps: 'Times of swipes and visits in your picked apps, and daily totals. Only on this phone.',
     listTitle: 'Accessibility',
     stepOpen: 'Agree below to open Accessibility settings.',
     stepFind: 'Tap Scroll Limit Blocker. It may be under “Downloaded apps”.',
@@ -230,7 +229,8 @@ export const en = {
       'Your counts, charts and streak go, today’s included. Your apps and limits stay, and so does a Wall that is up.',
     deleteNext: 'Continue',
     sureTitle: 'Delete it for good?',
-    sureBody: 'There is no copy anywhere, so this can’t be undone.',
+    sureBody:
+      'Your history exists only on this phone. There is no copy anywhere else, so once it is gone nobody can bring it back.',
     sureConfirm: 'Delete for good',
     deleted: 'History deleted.',
     notDeleted:

@@ -29,14 +29,17 @@ export function blocksDue(day: Day, plan: Plan, now: number): Blocks {
   const apps = new Map<string, number>();
   let reachedSwipes = 0;
   let reachedMinutes = 0;
-  for (const limits of [plan.limits, ...plan.heldLimits]) {
+  let exempt = new Set(packages);
+  for (const limits of [...plan.heldLimits, plan.limits]) {
+    // An override can be lost during the day but never gained, not even by lowering the shared limit.
+    exempt = new Set([...exempt].filter((app) => overridesShared(limits, app)));
     const outOfSwipes = swipes >= limits.swipes;
     const outOfMinutes = minutes >= (limits.minutes ?? Infinity);
     if (outOfSwipes) reachedSwipes = Math.max(reachedSwipes, limits.swipes);
     if (outOfMinutes) reachedMinutes = Math.max(reachedMinutes, limits.minutes ?? 0);
     for (const app of packages) {
       const outOfOwn = usageOf(day, app).swipes >= (limits.own.get(app) ?? Infinity);
-      if (outOfMinutes || outOfOwn || (outOfSwipes && !overridesShared(limits, app))) {
+      if (outOfMinutes || outOfOwn || (outOfSwipes && !exempt.has(app))) {
         apps.set(app, now);
       }
     }

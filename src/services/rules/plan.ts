@@ -16,7 +16,7 @@ export interface Plan {
   apps: readonly MonitoredApp[];
   limits: Limits;
   limitsSavedAt: number | null;
-  /** Limits replaced today. They apply beside the new ones, so only tightening is felt at once. */
+  /** Limits replaced today, oldest first. They apply beside the new ones, so only tightening is felt at once. */
   heldLimits: readonly Limits[];
   /** The date on which something was last made to wait. */
   heldOn: string | null;

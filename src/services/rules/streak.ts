@@ -6,8 +6,6 @@ export interface Streak {
   lastCountedDate: string | null;
 }
 
-export const NO_STREAK: Streak = { current: 0, best: 0, lastCountedDate: null };
-
 /** Derived afresh, so closing a day twice is harmless and a corrected clock corrects it too. */
 export function streakOf(days: Iterable<Day>, today: string): Streak {
   const counted = [...days]

@@ -13,7 +13,13 @@ export class Storage {
   constructor(private readonly file: DatabaseFile) {}
 
   load(): Promise<Records | null> {
-    return this.enqueue(async () => loadRecords(await this.connect()));
+    return this.enqueue(async () => {
+      const db = await this.connect();
+      const records = await loadRecords(db);
+      // The process may have died straight after a deletion. A full disk must not stop the start.
+      await emptyLog(db).catch(() => {});
+      return records;
+    });
   }
 
   /** Stores, in one transaction, the changed records as they are at the moment of the call. */

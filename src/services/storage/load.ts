@@ -1,7 +1,3 @@
-import { emptyDay, NO_BLOCKS, type Day, type Usage } from '../rules/day';
-import type { Limits } from '../rules/limits';
-import type { Plan } from '../rules/plan';
-import type { Status } from '../rules/status';
 import type { Database } from './Database';
 import { DamagedDataError } from './problems';
 import {
@@ -12,6 +8,10 @@ import {
   type LimitRuleRow,
   type MonitoredAppRow,
 } from './rows';
+import { emptyDay, NO_BLOCKS, type Day, type Usage } from '../rules/day';
+import type { Limits } from '../rules/limits';
+import type { Plan } from '../rules/plan';
+import type { Status } from '../rules/status';
 
 export interface Records {
   status: Status;

@@ -1,8 +1,3 @@
-import { hasWall, totalUsage, usageOf, wholeMinutes, type Day } from '../rules/day';
-import type { Limits } from '../rules/limits';
-import type { Plan } from '../rules/plan';
-import type { Status } from '../rules/status';
-import type { Streak } from '../rules/streak';
 import type { Changes } from './Changes';
 import type { SqlValue } from './Database';
 import {
@@ -13,6 +8,11 @@ import {
   type LimitRuleRow,
   type MonitoredAppRow,
 } from './rows';
+import { hasWall, totalUsage, usageOf, wholeMinutes, type Day } from '../rules/day';
+import type { Limits } from '../rules/limits';
+import type { Plan } from '../rules/plan';
+import type { Status } from '../rules/status';
+import type { Streak } from '../rules/streak';
 
 export interface Memory {
   readonly status: Status;

@@ -1,9 +1,9 @@
+import type { Ledger } from './Ledger';
 import { Changes } from '../storage/Changes';
 import type { DatabaseFile } from '../storage/Database';
 import type { Records } from '../storage/load';
 import { problemOf, type StorageProblem } from '../storage/problems';
 import { Storage } from '../storage/Storage';
-import type { Ledger } from './Ledger';
 
 /** Stores the ledger behind the tracker's back, and turns every failure into a problem to show. */
 export class Archivist {

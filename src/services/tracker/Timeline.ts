@@ -1,12 +1,12 @@
 import { dateOf, later, msUntilMidnight } from '@/native/localTime';
 import type { AppEvent, Moment, TrackerEvent } from '@/native/TrackerBridge';
 
+import { changeDate, freezeSinceLastHeard } from './dateChange';
+import type { Ledger } from './Ledger';
 import { blocksDue } from '../rules/blocks';
 import { isMonitored } from '../rules/plan';
 import type { ServiceState } from '../rules/status';
 import { nextWake } from '../rules/wake';
-import { changeDate, freezeSinceLastHeard } from './dateChange';
-import type { Ledger } from './Ledger';
 
 const DEBOUNCE_MS = 400;
 

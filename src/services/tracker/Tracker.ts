@@ -1,6 +1,12 @@
 import { dateOf } from '@/native/localTime';
 import type { LaunchableApp, Moment, TrackerBridge } from '@/native/TrackerBridge';
 
+import { Archivist } from './Archivist';
+import { changeDate } from './dateChange';
+import { Dispatcher } from './Dispatcher';
+import { Ledger } from './Ledger';
+import { Timeline } from './Timeline';
+import { blocksOfOrder, wallOrderFor } from './wallOrder';
 import { assertInRange, type Limits } from '../rules/limits';
 import { holdLimits, monitoredPackages, withApps, withLimits } from '../rules/plan';
 import type { Snapshot } from '../rules/snapshot';
@@ -8,12 +14,6 @@ import type { ServiceState, Status } from '../rules/status';
 import { weekOf, type Week } from '../rules/week';
 import type { DatabaseFile } from '../storage/Database';
 import type { StorageProblem } from '../storage/problems';
-import { Archivist } from './Archivist';
-import { changeDate } from './dateChange';
-import { Dispatcher } from './Dispatcher';
-import { Ledger } from './Ledger';
-import { Timeline } from './Timeline';
-import { blocksOfOrder, wallOrderFor } from './wallOrder';
 
 export interface TrackerState {
   /** Null until the database has been read. */
@@ -69,7 +69,7 @@ export class Tracker {
 
   /** Looks again at all that the phone changes without telling, and retries what has failed. */
   refresh(): Promise<void> {
-    if (!this.books) return this.open();
+    if (!this.books) return this.open().then(() => this.settled());
     this.dispatcher.doubtWall();
     return this.setStatus({ overlayPermission: this.bridge.hasOverlayPermission() });
   }

@@ -1,11 +1,11 @@
 import { dateOf, later } from '@/native/localTime';
 import type { Moment } from '@/native/TrackerBridge';
 
+import type { Ledger } from './Ledger';
 import { addDays, datesBetween } from '../rules/calendar';
 import { NO_BLOCKS } from '../rules/day';
 import { releasedOn } from '../rules/plan';
 import type { Status } from '../rules/status';
-import type { Ledger } from './Ledger';
 
 /** Makes `date` today. `wasRunning` says whether the service is known to have run until now. */
 export function changeDate(ledger: Ledger, date: string, now: Moment, wasRunning: boolean): void {
