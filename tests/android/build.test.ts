@@ -1,0 +1,103 @@
+import { execSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+
+import { XML } from 'expo/config-plugins';
+
+const MODULE = 'modules/tracker/android/src/main';
+const EXPORT = '.cache/android-export';
+const SLOW = 900_000;
+
+const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const run = (command) => execSync(`npx ${command}`, { env, encoding: 'utf8', stdio: 'pipe' });
+const xml = (path) => XML.readXMLAsync({ path });
+const manifestAt = async (folder) => (await xml(`${folder}/AndroidManifest.xml`)).manifest;
+const nameOf = (element) => element.$['android:name'];
+const linked = (command) =>
+  JSON.parse(run(`expo-modules-autolinking ${command} --platform android --json`));
+
+let expoProjects;
+
+beforeAll(() => {
+  run('expo prebuild --platform android --no-install');
+  expoProjects = linked('resolve').modules.flatMap(({ projects }) => projects);
+}, SLOW);
+
+test('the module and its exception handler are linked', () => {
+  expect(expoProjects.find(({ name }) => name === 'tracker')).toMatchObject({
+    modules: [{ classifier: 'app.scrolllimit.tracker.ScrollTrackerModule' }],
+    packages: ['app.scrolllimit.tracker.ScrollTrackerPackage'],
+  });
+});
+
+test('a release build asks for the overlay permission alone, libraries included', async () => {
+  const others = Object.values(linked('react-native-config').dependencies).map(
+    ({ platforms }) => platforms.android,
+  );
+  const folders = [{ sourceDir: 'android/app' }, ...expoProjects, ...others]
+    .flatMap(({ sourceDir }) => [`${sourceDir}/src/main`, `${sourceDir}/src/release`])
+    .filter((folder) => existsSync(`${folder}/AndroidManifest.xml`));
+  const manifests = await Promise.all(folders.map(manifestAt));
+  const entries = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []);
+  const removed = entries.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+  const asked = new Set(entries.map(nameOf).filter((name) => !removed.includes(name)));
+  expect([...asked]).toEqual(['android.permission.SYSTEM_ALERT_WINDOW']);
+});
+
+test('the app needs Android 9, sees launchable apps, and is never backed up or transferred', async () => {
+  expect(readFileSync('android/gradle.properties', 'utf8')).toMatch(/^android.minSdkVersion=28$/m);
+  const { application, queries } = await manifestAt('android/app/src/main');
+  expect(application[0].$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/keep_on_device',
+  });
+  expect(queries[0].intent.flatMap(({ category = [] }) => category.map(nameOf))).toEqual([
+    'android.intent.category.LAUNCHER',
+    'android.intent.category.HOME',
+  ]);
+  const rules = (await xml(`${MODULE}/res/xml/keep_on_device.xml`))['data-extraction-rules'];
+  for (const way of ['cloud-backup', 'device-transfer']) {
+    const domains = rules[way][0].exclude.map(({ $ }) => $.domain);
+    expect(domains).toEqual(['root', 'file', 'database', 'sharedpref', 'external']);
+  }
+});
+
+test('the service is declared for Android alone, and can’t retrieve window content', async () => {
+  const [service] = (await manifestAt(MODULE)).application[0].service;
+  expect(service.$).toEqual({
+    'android:name': 'app.scrolllimit.tracker.SwipeService',
+    'android:exported': 'true',
+    'android:permission': 'android.permission.BIND_ACCESSIBILITY_SERVICE',
+  });
+  expect(nameOf(service['intent-filter'][0].action[0])).toBe(
+    'android.accessibilityservice.AccessibilityService',
+  );
+  expect(service['meta-data'][0].$).toEqual({
+    'android:name': 'android.accessibilityservice',
+    'android:resource': '@xml/swipe_service',
+  });
+  expect((await xml(`${MODULE}/res/xml/swipe_service.xml`))['accessibility-service'].$).toEqual({
+    'xmlns:android': 'http://schemas.android.com/apk/res/android',
+    'android:accessibilityEventTypes':
+      'typeViewScrolled|typeWindowStateChanged|typeWindowContentChanged',
+    'android:accessibilityFeedbackType': 'feedbackGeneric',
+    'android:accessibilityFlags': 'flagIncludeNotImportantViews',
+    'android:canRetrieveWindowContent': 'false',
+    'android:description': '@string/swipe_service_description',
+    'android:isAccessibilityTool': 'false',
+    'android:notificationTimeout': '0',
+  });
+});
+
+test(
+  'the Android bundle has the real bridge, and neither the pretend phone nor the stand-in',
+  () => {
+    run(`expo export --platform android --no-bytecode --output-dir ${EXPORT}`);
+    const folder = `${EXPORT}/_expo/static/js/android`;
+    const bundle = readFileSync(`${folder}/${readdirSync(folder)[0]}`, 'utf8');
+    const found = ['ScrollTracker', 'Pretend phone', 'pretendPhone', 'systemPage:'].filter((text) =>
+      bundle.includes(text),
+    );
+    expect(found).toEqual(['ScrollTracker']);
+  },
+  SLOW,
+);

@@ -1,0 +1,179 @@
+import * as fc from 'fast-check';
+
+import { t } from '@/i18n';
+import { dateOf, msUntilMidnight } from '@/native/localTime';
+import { listApps, searchApps } from '@/services/rules/appList';
+import { mondayOf } from '@/services/rules/calendar';
+import { emptyDay } from '@/services/rules/day';
+import { bandOf, crackCount, healthOf } from '@/services/rules/health';
+import { readLimit } from '@/services/rules/limitInput';
+import { SWIPE_RANGE } from '@/services/rules/limits';
+import { NEW_PLAN } from '@/services/rules/plan';
+
+describe('health', () => {
+  test.each([
+    [0, 0, 100],
+    [1, 0, 100],
+    [610, 0, 70],
+    [100, 30, 50],
+    [1999, 0, 1],
+    [0, 59.99, 1],
+    [0, 60, 0],
+    [5000, 0, 0],
+  ])('%i of 2,000 swipes and %d of 60 minutes leave %i', (swipes, minutes, health) => {
+    const day = {
+      ...emptyDay('2027-03-01'),
+      usage: new Map([['a', { swipes, foregroundMs: minutes * 60_000 }]]),
+    };
+    const limits = { swipes: 2000, minutes: 60, own: new Map() };
+    expect(
+      healthOf(day, { ...NEW_PLAN, apps: [{ packageName: 'a', enabled: true }], limits }),
+    ).toBe(health);
+  });
+
+  test('bands and cracks change at their marks', () => {
+    expect([70, 69, 40, 39, 1, 0].map(bandOf)).toEqual([
+      'green',
+      'yellow',
+      'yellow',
+      'orange',
+      'orange',
+      'red',
+    ]);
+    expect([76, 75, 51, 50, 26, 25].map(crackCount)).toEqual([0, 1, 1, 2, 2, 3]);
+  });
+});
+
+describe('dates', () => {
+  test('come from the phone’s offset', () => {
+    const t = Date.parse('2027-12-31T18:20:00Z');
+    expect([340, 339].map((utcOffsetMinutes) => dateOf({ t, utcOffsetMinutes }))).toEqual([
+      '2028-01-01',
+      '2027-12-31',
+    ]);
+    expect(msUntilMidnight({ t, utcOffsetMinutes: 339 })).toBe(60_000);
+  });
+
+  test('weeks start on Monday', () => {
+    expect(['2027-01-03', '2027-01-04'].map(mondayOf)).toEqual(['2026-12-28', '2027-01-04']);
+  });
+});
+
+describe('a typed limit', () => {
+  test.each([
+    [
+      150,
+      [
+        ' 150 ',
+        '0150',
+        '+150',
+        '150.0',
+        '150,00',
+        '150.',
+        '\u200e150\n',
+        '١٥٠',
+        '۱۵۰',
+        '१५०',
+        '１５０',
+        '𝟙𝟝𝟘',
+      ],
+    ],
+    [
+      1000,
+      [
+        '1,000',
+        '1.000',
+        '1 000',
+        '1\u00a0000',
+        '1\u202f000',
+        "1'000",
+        '1’000',
+        '١٬٠٠٠',
+        '１，０００',
+        '1,000.00',
+      ],
+    ],
+    [null, ['', '  ']],
+    ['outOfRange', ['9', '2001', '0', '-50', '10,000', '9'.repeat(400)]],
+    [
+      'notWhole',
+      ['ten', '15.5', '1,50', '1e2', '0x20', '15 0', '10²', '150 swipes', '-', '1,000,0000'],
+    ],
+  ])('reads as %s', (expected, spellings) => {
+    for (const typed of spellings)
+      expect([typed, readLimit(typed, SWIPE_RANGE)]).toEqual([typed, expected]);
+  });
+
+  test('reads back from any of these locales', () => {
+    const locale = fc.constantFrom(
+      'en',
+      'de',
+      'fr',
+      'de-CH',
+      'ar-EG',
+      'fa',
+      'bn',
+      'hi-u-nu-deva',
+      'my',
+    );
+    const readsBack = (limit, tag) =>
+      expect(readLimit(limit.toLocaleString(tag), SWIPE_RANGE)).toBe(limit);
+    fc.assert(fc.property(fc.integer(SWIPE_RANGE), locale, readsBack), { seed: 1, numRuns: 300 });
+  });
+});
+
+describe('the app list', () => {
+  const apps = listApps(
+    Object.entries({
+      'org.z': 'Éclair',
+      'org.y': 'zebra',
+      'org.x': 'Straße',
+      'org.w': 'İzle',
+      'org.v': ' \u200b',
+      'com.google.android.youtube': 'Vidéos',
+      'com.snapchat.android': 'Snapchat',
+    }).flatMap(([packageName, label]) => [
+      { packageName, label },
+      { packageName, label },
+    ]),
+    [
+      { packageName: 'org.gone', label: 'Gone', enabled: true },
+      { packageName: 'org.forgotten', label: 'Forgotten', enabled: false },
+    ],
+  );
+  const labels = (list) => list.map(({ label }) => label);
+
+  test('has each app once, short-video apps first, then by name', () => {
+    expect(labels(apps)).toEqual([
+      'Snapchat',
+      'Vidéos',
+      'Éclair',
+      'Gone',
+      'İzle',
+      'org.v',
+      'Straße',
+      'zebra',
+    ]);
+    expect(labels(apps.filter((app) => !app.isInstalled))).toEqual(['Gone']);
+  });
+
+  test.each([
+    ['ECL air', ['Éclair']],
+    ['e\u0301clair', ['Éclair']],
+    ['ｚｅｂ', ['zebra']],
+    ['strasse', ['Straße']],
+    ['ızle', ['İzle']],
+    ['you-tube', ['Vidéos']],
+    ['short', ['Vidéos']],
+    ['light', []],
+    ['(.*', []],
+  ])('searching for %j finds %j', (query, found) => {
+    expect(labels(searchApps(apps, query))).toEqual(found);
+  });
+});
+
+test('a label is never read as a placeholder', () => {
+  expect(t('dashboard.meter', { name: '%{limit} $&', used: 1, limit: 1000 })).toBe(
+    '%{limit} $&: 1 of 1,000',
+  );
+});

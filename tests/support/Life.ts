@@ -1,0 +1,154 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { DAY_MS, msUntilMidnight } from '@/native/localTime';
+import { StandIn } from '@/native/StandIn';
+import { totalUsage } from '@/services/rules/day';
+import { healthOf } from '@/services/rules/health';
+import { Tracker } from '@/services/tracker/Tracker';
+
+import { NodeDatabaseFile } from '../../tools/sqlite/nodeDatabaseFile';
+
+export const [A, B, C] = ['org.example.a', 'org.example.b', 'org.example.c'];
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const NOON = { t: Date.parse('2027-03-01T12:00:00Z'), utcOffsetMinutes: 0, elapsed: HOUR };
+
+/** A phone with the app on it: the stand-in, the real tracker and a real database file. */
+export class Life {
+  wallCalls = [];
+  /** Awaited before each statement, so that a test can make it fail or hang. */
+  beforeSql = () => {};
+  afterSql = () => {};
+
+  constructor(file = path.join(mkdtempSync(path.join(tmpdir(), 'life-')), 'app.db')) {
+    this.path = file;
+  }
+
+  async launch(state = { clock: NOON, service: 'running', overlayPermission: true }) {
+    this.phone = new StandIn(state, { onWallCall: (order) => this.wallCalls.push(order) });
+    const file = (this.file = new NodeDatabaseFile(this.path));
+    const open = async () => {
+      const db = await file.open();
+      const watched =
+        (method) =>
+        async (sql, ...rest) => {
+          await this.beforeSql(sql);
+          const result = await db[method](sql, ...rest);
+          await this.afterSql(sql);
+          return result;
+        };
+      return { ...db, execAsync: watched('execAsync'), runAsync: watched('runAsync') };
+    };
+    this.tracker = new Tracker(this.phone, { open, remove: () => file.remove() });
+    await this.tracker.start();
+    await this.tracker.settled();
+    return this;
+  }
+
+  async setUp({ apps = [A, B], ...limits } = {}) {
+    await this.launch();
+    await this.tracker.giveConsent();
+    await this.pick(...apps);
+    await this.limit(limits);
+    return this;
+  }
+
+  /** Kills the process with whatever it had not committed, and starts it `awayMs` later. */
+  async restart({ awayMs = 0, bootedAgo, ...change } = {}) {
+    this.file.close();
+    const { clock } = this.phone.state;
+    const later = { ...clock, t: clock.t + awayMs, elapsed: bootedAgo ?? clock.elapsed + awayMs };
+    return this.launch({ ...this.phone.state, front: null, clock: later, ...change });
+  }
+
+  end() {
+    this.file.close();
+    rmSync(path.dirname(this.path), { recursive: true });
+  }
+
+  pick(...apps) {
+    return this.tracker.saveApps(apps.map((packageName) => ({ packageName, label: packageName })));
+  }
+
+  limit({ own, ...change }) {
+    const saved = this.snapshot.plan.limits;
+    return this.tracker.saveLimits({
+      ...saved,
+      ...change,
+      own: own ? new Map(Object.entries(own)) : saved.own,
+    });
+  }
+
+  /** Swipes a second apart, and goes home. */
+  scroll(app, times) {
+    for (let i = 0; i < times; i++) {
+      this.phone.swipe(app);
+      this.phone.pass(1000);
+    }
+    this.phone.set({ front: null });
+  }
+
+  watch(app, ms) {
+    this.phone.set({ front: app });
+    this.phone.pass(ms);
+    this.phone.set({ front: null });
+  }
+
+  sleep(nights = 1) {
+    this.phone.pass(msUntilMidnight(this.phone.state.clock) + (nights - 0.5) * DAY_MS);
+  }
+
+  moveClock(days) {
+    this.phone.setClock({ t: this.phone.state.clock.t + days * DAY_MS });
+  }
+
+  failWrites(message = 'disk I/O error') {
+    this.beforeSql = (sql) => {
+      if (sql === 'COMMIT') throw new Error(message);
+    };
+  }
+
+  mend() {
+    this.beforeSql = this.afterSql = () => {};
+  }
+
+  get snapshot() {
+    return this.tracker.state.snapshot;
+  }
+
+  get problem() {
+    return this.tracker.state.storageProblem;
+  }
+
+  get swipes() {
+    return totalUsage(this.snapshot.today).swipes;
+  }
+
+  get seconds() {
+    return totalUsage(this.snapshot.today).foregroundMs / 1000;
+  }
+
+  get health() {
+    return healthOf(this.snapshot.today, this.snapshot.plan);
+  }
+
+  get streak() {
+    return [this.snapshot.streak.current, this.snapshot.streak.best];
+  }
+
+  /** The packages in the phone's own order. */
+  get blocked() {
+    return [...(this.phone.state.order?.packages ?? [])].sort();
+  }
+
+  async rows(sql) {
+    await this.tracker.settled();
+    return this.file.connection.prepare(sql).all();
+  }
+
+  async value(sql) {
+    return Object.values((await this.rows(sql))[0])[0];
+  }
+}
