@@ -1,12 +1,13 @@
 import { later } from '@/native/localTime';
 import type { Moment } from '@/native/TrackerBridge';
 import { DEFAULT_LIMITS } from '@/services/rules/limits';
-import { Tracker, type Snapshot } from '@/services/tracker/Tracker';
+import type { Snapshot } from '@/services/rules/snapshot';
+import { Tracker } from '@/services/tracker/Tracker';
 
-import type { NodeDatabaseFile } from '../sqlite/nodeDatabaseFile';
 import { CoreBridge } from './CoreBridge';
 import type { CoreProcess } from './CoreProcess';
 import type { Header, Step } from './trace';
+import type { NodeDatabaseFile } from '../sqlite/nodeDatabaseFile';
 
 type LimitFields = Pick<Header, 'swipeLimit' | 'minutesLimit' | 'perApp'>;
 

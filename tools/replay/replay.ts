@@ -5,10 +5,10 @@ import path from 'node:path';
 import { dateOf } from '@/native/localTime';
 import { totalUsage } from '@/services/rules/day';
 
-import { NodeDatabaseFile } from '../sqlite/nodeDatabaseFile';
 import type { CoreProcess } from './CoreProcess';
 import { ReplayPhone } from './ReplayPhone';
 import { TraceError, type Outcome, type Trace } from './trace';
+import { NodeDatabaseFile } from '../sqlite/nodeDatabaseFile';
 
 export interface Replay {
   outcome: Outcome;

@@ -1,0 +1,162 @@
+import { expect, test, TIKTOK } from './support/user';
+
+const names = (user) =>
+  user.app
+    .getByRole('switch')
+    .evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(',')[0]));
+
+async function openPicker(user, prepare = () => {}) {
+  await user.launch();
+  await user.page.evaluate(prepare);
+  await user.grantBoth();
+}
+
+test('short-video apps come first, none is on, and toggling moves nothing', async ({ user }) => {
+  await openPicker(user);
+  const order = [
+    'Instagram',
+    'Snapchat',
+    'TikTok',
+    'YouTube',
+    'Browser',
+    'Café Finder',
+    'Chat',
+    'News',
+    'Photos',
+  ];
+  await expect.poll(() => names(user)).toEqual(order);
+  await user.isOn('Short-video apps');
+  await user.sees('No apps chosen');
+  await expect(user.row('TikTok').locator('img')).toHaveCount(1);
+  await user.row('News').click();
+  await user.sees('1 app chosen');
+  expect(await names(user)).toEqual(order);
+});
+
+test('search forgives spelling, knows feeds by name, and keeps choices', async ({ user }) => {
+  await openPicker(user);
+  const search = user.app.getByRole('searchbox');
+  for (const [query, found] of [
+    ['Tik Tok ', 'TikTok'],
+    ['CAFE', 'Café Finder'],
+    ['reels', 'Instagram'],
+    ['shorts', 'YouTube'],
+  ]) {
+    await search.fill(query);
+    await expect.poll(() => names(user)).toEqual([found]);
+    await user.row(found).click();
+  }
+  await search.fill('zzz');
+  await user.sees('No app matches');
+  await user.tap('Clear search');
+  await expect(user.app.getByRole('switch', { checked: true })).toHaveCount(4);
+
+  await search.fill('news');
+  await user.tap('Save');
+  await expect(user.field('Café Finder')).toBeVisible();
+});
+
+test('loading, failure with retry, and an empty list', async ({ user, page }) => {
+  await openPicker(user, () => {
+    pretendPhone.listLaunchableApps = () =>
+      new Promise((resolve, reject) => (globalThis.listing = { resolve, reject }));
+  });
+  await user.sees('Finding your apps');
+  await page.evaluate(() => listing.reject(new Error('Binder failed')));
+  await user.sees('Couldn’t list your apps');
+  await expect(user.app.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await user.tap('Try again');
+  await page.evaluate(() => listing.resolve([]));
+  await user.sees('No apps to pick');
+  await user.tap('Try again');
+  await page.evaluate(() => listing.resolve([{ packageName: 'org.example.new', label: 'New' }]));
+  await expect(user.row('New')).toBeVisible();
+});
+
+test('namesakes can be told apart, and odd labels stay text to the end', async ({ user }) => {
+  const markup = `<img src=x onerror=alert(1)> '); DROP TABLE DailyStat; -- %{limit} $&`;
+  const labels = ['Notes', 'Notes', markup];
+  await user.launch();
+  await user.setPhone({
+    apps: labels.map((label, i) => ({ packageName: `org.odd.app${i}`, label })),
+  });
+  await user.grantBoth();
+  for (const row of ['org.odd.app0', 'org.odd.app1', markup]) await user.row(row).click();
+  await user.tap('Save');
+  await user.saveLimits({ 'Notes (org.odd.app1)': 20, [markup]: 10 });
+  await user.scrollFor('org.odd.app2', 4);
+  await expect(user.app.getByRole('group', { name: `${markup}: 4 of 10` })).toBeVisible();
+});
+
+test('an uninstalled app stays listed, marked, with its history', async ({ user }) => {
+  await user.setUp();
+  await user.scrollFor(TIKTOK, 7);
+  await user.setPhone({ apps: [] });
+  await user.openSetting('Monitored apps');
+  await expect(user.row('TikTok, Not installed')).toBeChecked();
+  await user.tap('Save');
+  await user.saveLimits({});
+  await user.sees('7/150');
+});
+
+test('behind a Wall, an unpicked app stops tomorrow', async ({ user }) => {
+  await user.setUp({ apps: ['TikTok', 'News'], limits: { 'Daily swipe limit': 10 } });
+  await user.scrollFor(TIKTOK, 10);
+  await user.openSetting('Monitored apps');
+  await user.row('TikTok').click();
+  await expect(user.row('TikTok, Stops tomorrow')).not.toBeChecked();
+  await user.tap('Save');
+  await user.saveLimits({});
+  await user.sees('Stops tomorrow');
+  await user.open('TikTok');
+  await expect(user.wall).toBeVisible();
+  await user.skipToTomorrow();
+  await user.swipe(2);
+  await user.sees('0/10');
+});
+
+test('Snapchat says that it needs minutes, and Limits suggests them', async ({ user }) => {
+  await openPicker(user);
+  await user.row('Snapchat, Only a minutes limit can stop Spotlight').click();
+  await user.tap('Save');
+  const suggestion = user.app.getByText('Add a minutes limit');
+  await expect(suggestion).toBeVisible();
+  await user.field('Daily minutes limit (optional)').fill('20');
+  await expect(suggestion).toBeHidden();
+});
+
+test('with 2,000 apps, few rows exist and only those in view get icons', async ({ user, page }) => {
+  await openPicker(user, () => {
+    globalThis.asked = [];
+    pretendPhone.getAppIcon = async (packageName) => void asked.push(packageName);
+    const name = (i) => `App ${String(i).padStart(4, '0')}`;
+    pretendPhone.set({
+      apps: Array.from({ length: 2000 }, (_, i) => ({
+        packageName: `org.many.a${i}`,
+        label: name(i),
+      })),
+    });
+  });
+  const asked = () => page.evaluate(() => asked);
+  await expect.poll(asked).toContain('org.many.a5');
+  expect((await asked()).length).toBeLessThan(10);
+  expect(await user.app.getByRole('switch').count()).toBeLessThan(50);
+
+  await user.app.getByTestId('app-list').evaluate((list) => list.scrollBy(0, 500));
+  await expect.poll(asked).toContain('org.many.a11');
+  await user.app.getByRole('searchbox').fill('1999');
+  await expect.poll(asked).toContain('org.many.a1999');
+});
+
+test('going back with unsaved choices asks first', async ({ user }) => {
+  await user.setUp();
+  await user.openSetting('Monitored apps');
+  await user.row('News').click();
+  await user.tap('Back');
+  await user.tap('Keep editing', user.dialog);
+  await expect(user.row('News')).toBeChecked();
+  await user.tap('Back');
+  await user.tap('Discard changes', user.dialog);
+  await user.tap('Monitored apps');
+  await expect(user.row('News')).not.toBeChecked();
+});

@@ -1,0 +1,131 @@
+import { overwriteDatabase } from './database';
+import { expect, INSTAGRAM, TIKTOK } from './user';
+
+/** Each tour walks through states of the app, and calls `stop` with the name of each. */
+export const TOURS = {
+  async setup(user, stop) {
+    await user.launch();
+    await user.isOn('Let it count your swipes');
+    await stop('disclosure');
+    await user.tap('Agree and continue');
+    await user.tap('Back to the app', user.phone);
+    await stop('disclosure-refused');
+    await user.tap('Not now');
+    await user.sees('Tracking off');
+    await stop('tracking-off');
+    await user.flip('Accessibility service');
+    await user.sees('No apps picked');
+    await stop('no-apps');
+    await user.openSetting('Display over other apps');
+    await stop('overlay');
+    await user.tap('Skip');
+    await user.tap('Save');
+    await stop('picker-refused');
+    await user.row('TikTok').click();
+    await user.row('Snapchat').click();
+    await stop('picker');
+    await user.tap('Save');
+    await user.isOn('Set your limits');
+    await stop('limits');
+    await user.field('Daily swipe limit').fill('lots');
+    await user.tap('Save');
+    await stop('limits-refused');
+    await user.tap('Back');
+    await stop('unsaved');
+  },
+
+  async picker(user, stop) {
+    await user.launch();
+    await user.page.evaluate(() => {
+      const list = pretendPhone.listLaunchableApps;
+      pretendPhone.listLaunchableApps = () => {
+        pretendPhone.listLaunchableApps = list;
+        return new Promise((_, reject) => (globalThis.failListing = reject));
+      };
+    });
+    await user.grantBoth();
+    await user.sees('Finding your apps');
+    await stop('picker-loading');
+    await user.page.evaluate(() => failListing(new Error('Binder failed')));
+    await user.sees('Couldn’t list your apps');
+    await stop('picker-failed');
+    await user.setPhone({ apps: [] });
+    await user.tap('Try again');
+    await user.sees('No apps to pick');
+    await stop('picker-empty');
+    const labels = [
+      'Notes',
+      'Notes',
+      'مقاطع الفيديو',
+      '<b>Bold</b> %{count}',
+      'W'.repeat(300),
+      ' ',
+    ];
+    await user.setPhone({
+      apps: labels.map((label, i) => ({ packageName: `org.odd.app${i}`, label })),
+    });
+    await user.tap('Try again');
+    await user.row('WWW').click();
+    await stop('picker-odd-labels');
+    await user.app.getByRole('searchbox').fill('zzz');
+    await user.sees('No app matches');
+    await stop('picker-no-match');
+  },
+
+  async week(user, stop) {
+    await user.setUp({
+      apps: ['TikTok', 'Instagram'],
+      limits: { 'Daily minutes limit (optional)': 45 },
+    });
+    await stop('dashboard-new');
+    await user.tab('Trends');
+    await stop('trends-empty');
+    for (const [tiktok, instagram] of [
+      [90, 44],
+      [70, 21],
+      [81, 38],
+      [40, 25],
+    ]) {
+      await user.scrollFor(TIKTOK, tiktok);
+      await user.scrollFor(INSTAGRAM, instagram);
+      await user.skipToTomorrow();
+    }
+    await user.scrollFor(TIKTOK, 42);
+    await stop('trends');
+    await user.tab('Dashboard');
+    await stop('dashboard');
+    await user.scrollFor(INSTAGRAM, 38);
+    await stop('dashboard-yellow');
+    await user.scrollFor(TIKTOK, 45);
+    await stop('dashboard-orange');
+    await user.scrollFor(TIKTOK, 25);
+    await user.open('TikTok');
+    await expect(user.wall).toBeVisible();
+    await stop('wall');
+    await user.tab('Settings');
+    await stop('settings');
+    await user.tap('Delete all history');
+    await stop('delete');
+    await user.tap('Continue', user.dialog);
+    await stop('delete-again');
+  },
+
+  async trouble(user, stop) {
+    await user.setUp({ apps: ['TikTok', 'Instagram'], limits: { Instagram: 40 } });
+    await user.scrollFor(TIKTOK, 30);
+    await user.openSetting('Limits');
+    await user.field('Daily swipe limit').fill('20');
+    await user.field('Instagram').fill('60');
+    await stop('limits-block-now');
+    await user.saveLimits({});
+    await user.text('Changes that wait').scrollIntoViewIfNeeded();
+    await stop('dashboard-standing');
+    await user.setPhone({ service: 'stalled' });
+    await user.banner.scrollIntoViewIfNeeded();
+    await stop('stalled');
+    await overwriteDatabase(user.page, 0, [0, 0, 0, 0]);
+    await user.launch();
+    await user.sees('Can’t open your data');
+    await stop('damaged');
+  },
+};

@@ -1,0 +1,149 @@
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+export const TIKTOK = 'com.zhiliaoapp.musically';
+export const INSTAGRAM = 'com.instagram.android';
+const MONDAY_NOON = Date.parse('2027-03-01T12:00:00+01:00');
+
+/** Someone using the app and the pretend phone beside it. */
+export class User {
+  constructor(page) {
+    this.page = page;
+    this.app = page.getByRole('main');
+    this.phone = page.getByRole('complementary', { name: 'Pretend phone' });
+    this.wall = this.phone.getByRole('alertdialog', { name: 'The Wall' });
+    this.dialog = page.getByRole('dialog');
+    this.banner = this.app.getByRole('alert');
+  }
+
+  async launch() {
+    await this.page.goto('/');
+    await expect(this.phone).toBeVisible();
+  }
+
+  wait(ms) {
+    return this.page.evaluate((time) => pretendPhone.pass(time), ms);
+  }
+
+  /** Screens lower in the stack stay in the page, hidden. */
+  text(text) {
+    return this.app.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  sees(text) {
+    return expect(this.text(text).first()).toBeVisible();
+  }
+
+  isOn(title) {
+    return expect(this.app.getByRole('heading', { name: title, exact: true })).toBeVisible();
+  }
+
+  tap(name, within = this.app) {
+    return within.getByRole('button', { name }).click();
+  }
+
+  tab(name) {
+    return this.app.getByRole('tab', { name }).click();
+  }
+
+  row(name) {
+    return this.app.getByRole('switch', { name });
+  }
+
+  field(name) {
+    return this.app.getByRole('textbox', { name, exact: true });
+  }
+
+  flip(name) {
+    return this.phone.getByRole('switch', { name }).click();
+  }
+
+  setPhone(change) {
+    return this.page.evaluate((state) => pretendPhone.set(state), change);
+  }
+
+  async grantBoth() {
+    await this.tap('Agree and continue');
+    await expect(this.phone.getByText('Accessibility settings')).toBeVisible();
+    await this.flip('Accessibility service');
+    await this.tap('Open overlay settings');
+    await this.flip('Display over other apps');
+    await this.isOn('Pick your apps');
+  }
+
+  async setUp({ apps = ['TikTok'], limits = {} } = {}) {
+    await this.launch();
+    await this.grantBoth();
+    for (const app of apps) await this.row(app).click();
+    await this.tap('Save');
+    await this.saveLimits(limits);
+  }
+
+  async saveLimits(limits) {
+    for (const [name, value] of Object.entries(limits)) await this.field(name).fill(String(value));
+    await this.isOn('Set your limits');
+    await this.tap('Save');
+    await this.isOn('Today');
+  }
+
+  async openSetting(name) {
+    await this.tab('Settings');
+    await this.tap(name);
+  }
+
+  open(app) {
+    return this.tap(`Open ${app}`, this.phone);
+  }
+
+  goHome() {
+    return this.tap(/home/i, this.phone);
+  }
+
+  async swipe(times) {
+    for (let i = 0; i < times; i++) {
+      await this.wait(1000);
+      await this.tap('Swipe up', this.phone);
+    }
+  }
+
+  async visit(app, swipes) {
+    await this.open(app);
+    await this.swipe(swipes);
+    await this.goHome();
+  }
+
+  /** For counts too large to tap out. */
+  scrollFor(packageName, swipes) {
+    return this.page.evaluate(
+      ([app, times]) => {
+        for (let i = 0; i < times; i++) {
+          pretendPhone.swipe(app);
+          pretendPhone.pass(5000);
+        }
+        pretendPhone.goHome();
+      },
+      [packageName, swipes],
+    );
+  }
+
+  skipToTomorrow() {
+    return this.tap('Skip to tomorrow', this.phone);
+  }
+
+  hasStreak(current, best) {
+    const run = (name, days) =>
+      this.app.getByRole('group', { name: `${name} streak: ${days} day` });
+    return expect(run('Current', current).or(run('Best', best))).toHaveCount(2);
+  }
+}
+
+export const test = base.extend({
+  user: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await page.clock.setSystemTime(MONDAY_NOON);
+    await provide(new User(page));
+    expect(errors).toEqual([]);
+  },
+});
