@@ -178,6 +178,27 @@ describe('when the date moves back', () => {
     expect([life.blocked, life.streak]).toEqual([[], [0, 1]]);
   });
 
+  test('meeting the Wall there does not judge that day by a later, lower limit', async () => {
+    await life.setUp();
+    life.scroll(A, 20);
+    life.sleep();
+    await life.limit({ swipes: 10 });
+    life.scroll(A, 10);
+    life.moveClock(-1);
+    life.watch(A, MINUTE);
+    life.sleep();
+    expect(life.streak).toEqual([1, 1]);
+  });
+
+  test('a limit reached before the first day still ends the streak', async () => {
+    await life.setUp({ swipes: 10 });
+    life.moveClock(-3);
+    life.sleep(2);
+    life.scroll(A, 10);
+    life.sleep();
+    expect(life.streak).toEqual([0, 2]);
+  });
+
   test('the blocks of a date that returns come back', async () => {
     await life.setUp({ swipes: 10 });
     life.scroll(A, 10);

@@ -131,8 +131,9 @@ describe('changes', () => {
   test('raising the shared limit over an override does not block that app', async () => {
     await life.setUp({ swipes: 10, own: { [A]: 50 } });
     life.scroll(A, 20);
-    await life.limit({ swipes: 100 });
-    expect(life.blocked).toEqual([B]);
+    for (const swipes of [100, 50, 10]) await life.limit({ swipes });
+    life.scroll(A, 1);
+    expect([life.blocked, waiting()]).toEqual([[B], []]);
   });
 
   test('one save may tighten and loosen, and going back cancels the wait', async () => {

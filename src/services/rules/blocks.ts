@@ -1,6 +1,5 @@
 import { totalUsage, usageOf, wholeMinutes, type Blocks, type Day } from './day';
-import { overridesShared } from './limits';
-import { monitoredPackages, type Plan } from './plan';
+import { bindingLimits, monitoredPackages, type Plan } from './plan';
 
 /** Both sets of blocks together. Returns `kept` itself where `added` brings nothing new. */
 export function mergeBlocks(kept: Blocks, added: Blocks): Blocks {
@@ -29,17 +28,14 @@ export function blocksDue(day: Day, plan: Plan, now: number): Blocks {
   const apps = new Map<string, number>();
   let reachedSwipes = 0;
   let reachedMinutes = 0;
-  let exempt = new Set(packages);
-  for (const limits of [...plan.heldLimits, plan.limits]) {
-    // An override can be lost during the day but never gained, not even by lowering the shared limit.
-    exempt = new Set([...exempt].filter((app) => overridesShared(limits, app)));
+  for (const { limits, spared } of bindingLimits(plan)) {
     const outOfSwipes = swipes >= limits.swipes;
     const outOfMinutes = minutes >= (limits.minutes ?? Infinity);
     if (outOfSwipes) reachedSwipes = Math.max(reachedSwipes, limits.swipes);
     if (outOfMinutes) reachedMinutes = Math.max(reachedMinutes, limits.minutes ?? 0);
     for (const app of packages) {
       const outOfOwn = usageOf(day, app).swipes >= (limits.own.get(app) ?? Infinity);
-      if (outOfMinutes || outOfOwn || (outOfSwipes && !exempt.has(app))) {
+      if (outOfMinutes || outOfOwn || (outOfSwipes && !spared.has(app))) {
         apps.set(app, now);
       }
     }

@@ -2,7 +2,7 @@ export interface Limits {
   /** Shared by all monitored apps. */
   swipes: number;
   minutes: number | null;
-  /** An app's own swipe limit, by package. */
+  /** Apps' own swipe limits. One above the shared limit takes its place for that app. */
   own: ReadonlyMap<string, number>;
 }
 
@@ -29,11 +29,6 @@ export function assertInRange({ swipes, minutes, own }: Limits): void {
   check('The swipe limit', swipes, SWIPE_RANGE);
   if (minutes !== null) check('The minutes limit', minutes, MINUTES_RANGE);
   own.forEach((limit, packageName) => check(`The limit for ${packageName}`, limit, SWIPE_RANGE));
-}
-
-/** An own limit above the shared one takes its place for that app. */
-export function overridesShared(limits: Limits, packageName: string): boolean {
-  return (limits.own.get(packageName) ?? 0) > limits.swipes;
 }
 
 /** The lowest of each limit. */

@@ -1,7 +1,7 @@
 import type { LaunchableApp } from '@/native/TrackerBridge';
 
 import { hasWall, totalUsage, wholeMinutes, type Day } from './day';
-import { DEFAULT_LIMITS, overridesShared, strictest, type Limits } from './limits';
+import { DEFAULT_LIMITS, strictest, type Limits } from './limits';
 
 export interface MonitoredApp extends LaunchableApp {
   enabled: boolean;
@@ -49,6 +49,20 @@ export function limitsToday(plan: Plan): Limits {
   return strictest(plan.limits, plan.heldLimits);
 }
 
+/**
+ * Each set of limits that binds today, oldest first, with the apps that its shared limit spares. An
+ * override can be lost during the day but never gained, not even by lowering the shared limit.
+ */
+export function bindingLimits(plan: Plan): { limits: Limits; spared: ReadonlySet<string> }[] {
+  let shared = Infinity;
+  let spared = monitoredPackages(plan);
+  return [...plan.heldLimits, plan.limits].map((limits) => {
+    shared = Math.min(shared, limits.swipes);
+    spared = spared.filter((app) => (limits.own.get(app) ?? 0) > shared);
+    return { limits, spared: new Set(spared) };
+  });
+}
+
 /** Once the day has begun, makes the present limits bind until it ends. */
 export function holdLimits(plan: Plan, today: Day): Plan {
   const used = totalUsage(today);
@@ -80,7 +94,7 @@ export function withApps(
   return { ...plan, apps: [...apps.values()], heldOn: hasWall(today) ? today.date : plan.heldOn };
 }
 
-/** The plan after a midnight that leads to `date`. Winding the clock back and forth frees nothing. */
+/** The plan after a midnight that leads to `date`. Returning to the day of the change frees nothing. */
 export function releasedOn(plan: Plan, date: string): Plan {
   if (plan.heldOn === null || plan.heldOn === date) return plan;
   const apps = plan.apps.map((app) => ({ ...app, stopsTomorrow: false }));
@@ -94,16 +108,15 @@ export type WaitingChange =
   | { kind: 'unpicked'; packageName: string };
 
 export function waitingChanges(plan: Plan): WaitingChange[] {
-  const { limits, heldLimits } = plan;
+  const { limits } = plan;
+  const sparedToday = bindingLimits(plan).at(-1)?.spared;
   const today = limitsToday(plan);
   const changes: WaitingChange[] = [];
   if (limits.swipes !== today.swipes) changes.push({ kind: 'swipes', limit: limits.swipes });
   if (limits.minutes !== today.minutes) changes.push({ kind: 'minutes', limit: limits.minutes });
   for (const { packageName, enabled, stopsTomorrow } of plan.apps) {
     const limit = limits.own.get(packageName);
-    const overrideWaits =
-      overridesShared(limits, packageName) &&
-      heldLimits.some((held) => !overridesShared(held, packageName));
+    const overrideWaits = (limit ?? 0) > limits.swipes && !sparedToday?.has(packageName);
     if (stopsTomorrow) changes.push({ kind: 'unpicked', packageName });
     if (enabled && (overrideWaits || limit !== today.own.get(packageName))) {
       changes.push({ kind: 'own', packageName, limit: limit ?? null });

@@ -75,7 +75,8 @@ export class Timeline {
       this.ledger.addToToday(packageName, { swipes: 1, foregroundMs: 0 });
     }
     this.ledger.log(event);
-    this.enforceLimits(event);
+    // Merely meeting a Wall that the clock carried to an earlier day must not fail that day.
+    if (type === 'swipe' || this.timedApp) this.enforceLimits(event);
   }
 
   private advanceTo(now: Moment): void {

@@ -5,7 +5,6 @@ import type { Ledger } from './Ledger';
 import { addDays, datesBetween } from '../rules/calendar';
 import { NO_BLOCKS } from '../rules/day';
 import { releasedOn } from '../rules/plan';
-import type { Status } from '../rules/status';
 
 /** Makes `date` today. `wasRunning` says whether the service is known to have run until now. */
 export function changeDate(ledger: Ledger, date: string, now: Moment, wasRunning: boolean): void {
@@ -43,17 +42,19 @@ function closeDaysBefore(ledger: Ledger, end: string, now: Moment, wasRunning: b
   const { accessibilityEnabled, lastHeardOn, today } = ledger.status;
   // Up to the boot the phone was off, and so unused.
   const accountedUntil = latest(lastHeardOn ?? today, dateOf(later(now, -now.elapsed)));
-  for (const date of datesToClose(ledger.status, end)) {
+  for (const date of datesToClose(ledger, end)) {
     const wasOff = !accessibilityEnabled || (!wasRunning && date > accountedUntil);
     ledger.updateDay(date, { closed: true, trackingOff: wasOff || ledger.dayOn(date).trackingOff });
   }
 }
 
-function datesToClose({ today, trackingSince }: Status, end: string): string[] {
+function datesToClose({ today, status: { trackingSince } }: Ledger, end: string): string[] {
   if (trackingSince === null) return [];
-  // Set-up happened under a clock that ran ahead: the days really lived still count.
-  if (end < trackingSince) return [today];
-  return datesBetween(latest(today, trackingSince), end);
+  if (today.date >= trackingSince) return datesBetween(today.date, end);
+  // The clock is behind the first day. If it stays there, set-up happened under one that ran ahead,
+  // and the days really lived count. Those skipped never do, or a clock reset to 1970 would earn them.
+  const counts = end < trackingSince || today.blocks.overLimit;
+  return [...(counts ? [today.date] : []), ...datesBetween(trackingSince, end)];
 }
 
 function latest(a: string, b: string): string {
