@@ -70,17 +70,13 @@ test('one banner shows at a time, and the Dashboard never looks protected under 
   }
 });
 
-test('a failing write shows on the Dashboard, and counting goes on', async ({ user, page }) => {
+test('a failing write shows on the Dashboard, and counting goes on', async ({ user }) => {
   await user.setUp();
-  const [worker] = page.workers();
-  await worker.evaluate(() => {
-    globalThis.write = FileSystemSyncAccessHandle.prototype.write;
-    FileSystemSyncAccessHandle.prototype.write = () => 0;
-  });
+  await user.setDiskBroken(true);
   await user.scrollFor(TIKTOK, 3);
   await expect(user.banner).toContainText('Storage error');
   await user.sees('3/150');
-  await worker.evaluate(() => void (FileSystemSyncAccessHandle.prototype.write = write));
+  await user.setDiskBroken(false);
   await user.tap('Try again');
   await expect(user.banner).toBeHidden();
   await user.launch();

@@ -120,8 +120,16 @@ export const TOURS = {
     await user.saveLimits({});
     await user.text('Changes that wait').scrollIntoViewIfNeeded();
     await stop('dashboard-standing');
+    await user.setDiskBroken(true);
+    await user.scrollFor(TIKTOK, 1);
+    await user.text('Storage error').scrollIntoViewIfNeeded();
+    await stop('storage-error');
+    await user.setDiskBroken(false);
+    await user.page.evaluate(() => (pretendPhone.showWall = async () => 'unavailable'));
+    await user.scrollFor(TIKTOK, 1);
+    await user.sees('Blocking is inactive');
+    await stop('blocking-inactive');
     await user.setPhone({ service: 'stalled' });
-    await user.banner.scrollIntoViewIfNeeded();
     await stop('stalled');
     await overwriteDatabase(user.page, 0, [0, 0, 0, 0]);
     await user.launch();

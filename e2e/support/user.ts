@@ -127,6 +127,14 @@ export class User {
     );
   }
 
+  /** Makes the browser's disk take no bytes from SQLite, or take them again. */
+  setDiskBroken(isBroken) {
+    return this.page.workers()[0].evaluate((broken) => {
+      globalThis.realWrite ??= FileSystemSyncAccessHandle.prototype.write;
+      FileSystemSyncAccessHandle.prototype.write = broken ? () => 0 : realWrite;
+    }, isBroken);
+  }
+
   skipToTomorrow() {
     return this.tap('Skip to tomorrow', this.phone);
   }
